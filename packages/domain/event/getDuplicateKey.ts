@@ -1,0 +1,7 @@
+import { foldCase } from "../text/text";
+import type { EventFields } from "./event";
+
+/** An imported event duplicates a stored one when their keys are equal. */
+export function getDuplicateKey(event: Pick<EventFields, "title" | "day" | "month">): string {
+  return `${event.month}-${event.day}-${foldCase(event.title)}`;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from "./Device";
+
+export interface DeepLinks {
+  /** Reports each opened URL once, starting with the one that launched the app. */
+  subscribeToUrls(listener: (url: string) => void): Unsubscribe;
+}
