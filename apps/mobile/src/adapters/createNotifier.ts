@@ -1,0 +1,105 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import type { SoundName } from "@candleday/domain/settings/settings";
+import { t } from "@candleday/i18n";
+import type { Clock, NotificationPermission, Notifier } from "@candleday/platform";
+
+import { createNotificationTrigger } from "./createNotificationTrigger";
+import {
+  GREETING_ACTION_ID,
+  subscribeToNotificationResponses,
+} from "./subscribeToNotificationResponses";
+
+const GREETING_CATEGORY_ID = "greeting";
+
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status === "granted") return "granted";
+  // Android 13+ reports "denied" before the first prompt, and `granted: true` with "denied"
+  // when notifications are off in system settings. So only `canAskAgain` shows a prompt can help.
+  return canAskAgain && !granted ? "undetermined" : "denied";
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await Notifications.getPermissionsAsync());
+}
+
+function getSoundFileName(soundName: SoundName): string {
+  return `${soundName}.wav`;
+}
+
+/** An Android channel's sound is immutable, so each sound has a channel of its own. */
+async function registerChannel(channelId: string, soundName: SoundName): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: t("notifications:channelName", { soundName: t(`notifications:sounds.${soundName}`) }),
+    importance: Notifications.AndroidImportance.HIGH,
+    sound: getSoundFileName(soundName),
+  });
+}
+
+async function registerGreetingCategory(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(GREETING_CATEGORY_ID, [
+    {
+      identifier: GREETING_ACTION_ID,
+      buttonTitle: t("sendGreeting"),
+      // Documented as the default, but iOS applies it only when it is explicit.
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
+export function createNotifier(clock: Clock): Notifier {
+  const isAndroid = Platform.OS === "android";
+
+  // Without a handler, a reminder that fires while the app is open is discarded.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    requiresRescheduleOnLaunch: isAndroid,
+    async schedule(id, fireAt, title, body, sound, options) {
+      if ((await getPermission()) !== "granted") return;
+      const channelId = `reminders_${sound}`;
+      if (isAndroid) await registerChannel(channelId, sound);
+      if (options?.hasGreetingAction) await registerGreetingCategory();
+      const trigger = createNotificationTrigger(fireAt, channelId, clock);
+      if (trigger === null) return;
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          sound: getSoundFileName(sound),
+          ...(options?.hasGreetingAction && { categoryIdentifier: GREETING_CATEGORY_ID }),
+        },
+        trigger,
+      });
+    },
+    async cancel(ids) {
+      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+    },
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    async pending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map((request) => request.identifier);
+    },
+    getPermission,
+    async requestPermission() {
+      const status = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return toPermission(status);
+    },
+    subscribeToResponses: subscribeToNotificationResponses,
+  };
+}
