@@ -1,0 +1,137 @@
+import { decodeUtf8, MAX_FILE_BYTE_COUNT } from "../import/importFile";
+import { truncateText } from "../text/text";
+import { createRowReader } from "./createRowReader";
+import type {
+  CellIssue,
+  CsvImportOptions,
+  CsvImportResult,
+  DateOrder,
+  ParsedCsv,
+  RowIssue,
+} from "./csvImport";
+import { dependsOnOrder, detectDateOrders, listValidOrders } from "./dateOrder";
+import { listRowDates, type RowDate } from "./listRowDates";
+import type { CsvColumns } from "./mapColumns";
+import type { UnorderedDate } from "./parseDateCell";
+import { type CsvRow, type CsvTable, readCsvTable } from "./readCsvTable";
+import { readRowTitle } from "./readRowTitle";
+
+type DatedRow = CsvRow & { dates: RowDate[] };
+
+const MAX_QUOTED_TEXT_LENGTH = 80;
+
+function shortenQuotedText(text: string): string {
+  // The slice bounds the work for a cell of any size. Two code units hold any code point.
+  return truncateText(text.slice(0, 2 * MAX_QUOTED_TEXT_LENGTH + 1), MAX_QUOTED_TEXT_LENGTH);
+}
+
+function createRowIssue<Code>(
+  { code, value }: CellIssue<Code>,
+  { rowNumber, cells }: CsvRow,
+  columns: CsvColumns,
+): RowIssue<Code> {
+  const label = readRowTitle(cells, columns) || cells.filter((cell) => cell.trim()).join(", ");
+  return { rowNumber, code, value: shortenQuotedText(value), rowLabel: shortenQuotedText(label) };
+}
+
+/** An unquoted delimiter inside a value moves every later cell to the wrong column. */
+function hasExtraCells({ cells }: CsvRow, columns: CsvColumns): boolean {
+  return cells.slice(columns.headerNames.length).some((cell) => cell.trim() !== "");
+}
+
+function listIgnoredColumnNames({ columns, rows }: CsvTable): string[] {
+  if (columns.dialect === "contacts") return [];
+  const mappedIndexes = new Set([...columns.indexesByField.values()].flat());
+  const filledIndexes = new Set<number>();
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (!mappedIndexes.has(index) && cell.trim() !== "") filledIndexes.add(index);
+    });
+  }
+  return columns.headerNames.flatMap((name, index) =>
+    filledIndexes.has(index) ? name || `#${index + 1}` : [],
+  );
+}
+
+/** Sorting a sheet can move its header below some of its rows. */
+function listErrorsAboveHeader(table: CsvTable, currentYear: number): ParsedCsv["errors"] {
+  const { columns, rowsAboveHeader } = table;
+  return rowsAboveHeader
+    .filter(({ cells }) => {
+      const dates = listRowDates(cells, columns, currentYear);
+      // "Exported on:" is the label of a detail about the file.
+      const isNamed = /[^:]$/.test(readRowTitle(cells, columns));
+      return isNamed && dates.some(({ value }) => value.type !== "invalid");
+    })
+    .map((row) => createRowIssue({ code: "aboveHeader", value: "" }, row, columns));
+}
+
+function readRows(
+  rows: DatedRow[],
+  columns: CsvColumns,
+  readRow: ReturnType<typeof createRowReader>,
+): Pick<ParsedCsv, "drafts" | "errors" | "warnings" | "undatedContactCount"> {
+  const result: ReturnType<typeof readRows> = {
+    drafts: [],
+    errors: [],
+    warnings: [],
+    undatedContactCount: 0,
+  };
+  for (const row of rows) {
+    if (hasExtraCells(row, columns)) {
+      result.errors.push(createRowIssue({ code: "tooManyCells", value: "" }, row, columns));
+    } else if (row.dates.length > 0) {
+      const { drafts, errors, warnings } = readRow(row.cells, row.dates);
+      for (const draft of drafts) result.drafts.push(draft);
+      for (const error of errors) result.errors.push(createRowIssue(error, row, columns));
+      for (const warning of warnings) result.warnings.push(createRowIssue(warning, row, columns));
+    } else if (columns.dialect === "contacts") {
+      result.undatedContactCount += 1;
+    } else {
+      result.errors.push(createRowIssue({ code: "dateMissing", value: "" }, row, columns));
+    }
+  }
+  return result;
+}
+
+function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult {
+  const { columns } = table;
+  const currentYear = options.today.year;
+  const rows = table.rows.map((row) => ({
+    ...row,
+    dates: hasExtraCells(row, columns) ? [] : listRowDates(row.cells, columns, currentYear),
+  }));
+
+  const unorderedDates = rows.flatMap(({ dates }) =>
+    dates.flatMap(({ text, value }) => (value.type === "unordered" ? { ...value, text } : [])),
+  );
+  const detectedOrders = detectDateOrders(unorderedDates);
+  const getFileOrder = (date: UnorderedDate): DateOrder | null =>
+    detectedOrders.get(date.separator) ?? columns.declaredDateOrder;
+  const openDates = unorderedDates.filter((date) => !getFileOrder(date) && dependsOnOrder(date));
+  const example = openDates.find((date) => listValidOrders(date).length > 1) ?? openDates[0];
+  if (example && !options.dateOrder) {
+    return { status: "ambiguousDateOrder", example: example.text, numbers: example.numbers };
+  }
+
+  // The last fallback applies only to dates whose result is the same in either order.
+  const getDateOrder = (date: UnorderedDate): DateOrder =>
+    getFileOrder(date) ?? options.dateOrder ?? "dayFirst";
+  const result = readRows(rows, columns, createRowReader(columns, options, getDateOrder));
+  return {
+    status: "parsed",
+    ...result,
+    errors: [...listErrorsAboveHeader(table, currentYear), ...result.errors],
+    ignoredColumnNames: listIgnoredColumnNames(table),
+    usesDateOrderOption: example !== undefined,
+  };
+}
+
+/** Reads the app's own export, a personal sheet, or an export of Google, Outlook or Birday. */
+export function parseEventsCsv(bytes: Uint8Array, options: CsvImportOptions): CsvImportResult {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) return { status: "rejected", reason: "tooLarge" };
+  const text = decodeUtf8(bytes);
+  if (text === null) return { status: "rejected", reason: "notUtf8" };
+  const table = readCsvTable(text);
+  return table.status === "read" ? parseTable(table, options) : table;
+}

@@ -1,0 +1,30 @@
+import { describe, expect, it } from "vitest";
+
+import { parsePhoneCell } from "./parsePhoneCell";
+
+describe("parsePhoneCell", () => {
+  it.each([
+    ["+447400123456", null, "+447400123456"],
+    ["+4407400123456", null, "+447400123456"],
+    ["+44 (0)7400 123456", "US", "+447400123456"],
+    ["07400 123456", "GB", "+447400123456"],
+    ["7400123456", "GB", "+447400123456"],
+    ["447400123456", "GB", "+447400123456"],
+    ["79001234567", "GB", "+79001234567"],
+    ["79001234567.0", null, "+79001234567"],
+    ["9001234567", "RU", "+79001234567"],
+  ])("reads %s in region %s as %s", (text, regionCode, expected) => {
+    expect(parsePhoneCell(text, regionCode)).toBe(expected);
+  });
+
+  it("rejects bare digits that are valid both as a national and as an international number", () => {
+    expect(parsePhoneCell("79001234567", "DE")).toBeNull();
+  });
+
+  it.each(["7.9E+10", "4,47400123E+11", "555-12", "+999123456789", "ask Mum"])(
+    "rejects %s",
+    (text) => {
+      expect(parsePhoneCell(text, "GB")).toBeNull();
+    },
+  );
+});

@@ -1,0 +1,31 @@
+import { getCell } from "./getCell";
+import type { CsvField } from "./headerNames";
+import type { CsvColumns } from "./mapColumns";
+
+const NAME_PART_FIELDS: CsvField[] = ["firstName", "middleName", "name", "lastName"];
+
+function isPartOfName(part: string, name: string): boolean {
+  return part !== name && name.split(/[\s,]+/).includes(part);
+}
+
+function readPersonName(cells: string[], columns: CsvColumns): string {
+  const { indexesByField } = columns;
+  const name = getCell(cells, columns, "name");
+  const hasFirstName = indexesByField.has("firstName");
+  const hasLastName = indexesByField.has("lastName");
+  // Beside exactly one of those columns, "Name" can be the other part of the name.
+  if (name !== "" && hasFirstName === hasLastName) return name;
+  return NAME_PART_FIELDS.map((field) => getCell(cells, columns, field))
+    .filter((part) => part !== "" && !isPartOfName(part, name))
+    .join(" ");
+}
+
+/** Returns "" when the row names nobody. */
+export function readRowTitle(cells: string[], columns: CsvColumns): string {
+  return (
+    readPersonName(cells, columns) ||
+    getCell(cells, columns, "title") ||
+    getCell(cells, columns, "nickname") ||
+    getCell(cells, columns, "organization")
+  );
+}
