@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+
+import type { ColorToken } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeProvider";
+import { getTextStyle, type TextVariant } from "../../theme/typography";
+
+type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorToken };
+
+export function AppText({
+  variant = "body",
+  color = "foreground",
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const { colors, fontMultiplier } = useTheme();
+  return (
+    <Text
+      {...props}
+      style={[getTextStyle(variant, fontMultiplier), { color: colors[color] }, style]}
+    />
+  );
+}

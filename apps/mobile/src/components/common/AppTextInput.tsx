@@ -1,0 +1,23 @@
+import type { ReactElement, Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { useTheme } from "../../theme/ThemeProvider";
+import { getTextStyle } from "../../theme/typography";
+
+export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
+
+/** An unstyled input with the app's font scale and colours. */
+export function AppTextInput({ label, style, ...props }: AppTextInputProps): ReactElement {
+  const { colors, fontMultiplier } = useTheme();
+  const { fontSize, lineHeight } = getTextStyle("body", fontMultiplier);
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.subtleForeground}
+      cursorColor={colors.accentFill}
+      {...props}
+      // A line height shifts the baseline of a single-line input on iOS.
+      style={[{ fontSize, color: colors.foreground }, props.multiline && { lineHeight }, style]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ContactsImportScreen(): null {
+  return null;
+}

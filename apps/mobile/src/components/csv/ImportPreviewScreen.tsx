@@ -1,0 +1,3 @@
+export function ImportPreviewScreen(): null {
+  return null;
+}

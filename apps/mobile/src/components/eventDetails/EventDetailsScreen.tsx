@@ -1,0 +1,3 @@
+export function EventDetailsScreen(): null {
+  return null;
+}

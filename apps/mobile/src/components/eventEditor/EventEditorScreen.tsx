@@ -1,0 +1,3 @@
+export function EventEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from "react-native-reanimated";
+
+import { TAG_COLORS } from "@candleday/domain/tag/tag";
+
+const PARTICLE_COUNT = 16;
+const COLORS = [TAG_COLORS.rose, TAG_COLORS.blue, TAG_COLORS.violet, TAG_COLORS.green];
+
+// The card's text starts 34 points from the centre of the burst, so particles stay within 30.
+const HORIZONTAL_RADIUS = 30;
+const VERTICAL_RADIUS = 44;
+
+type ParticleProps = { index: number; progress: SharedValue<number> };
+
+function Particle({ index, progress }: ParticleProps): ReactElement {
+  const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
+  const reach = index % 2 === 0 ? 1 : 0.75;
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, progress.value * 8, (1 - progress.value) * 8),
+    transform: [
+      { translateX: Math.cos(angle) * HORIZONTAL_RADIUS * reach * progress.value },
+      { translateY: Math.sin(angle) * VERTICAL_RADIUS * reach * progress.value },
+      { rotate: `${angle + progress.value * 4}rad` },
+    ],
+  }));
+  const backgroundColor = COLORS[index % COLORS.length];
+  return (
+    <Animated.View
+      style={[
+        { position: "absolute", width: 7, height: 4, borderRadius: 1, backgroundColor },
+        animatedStyle,
+      ]}
+    />
+  );
+}
+
+/** One burst from the centre of its parent. With Reduce Motion on, it stays invisible. */
+export function Confetti(): ReactElement {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(
+      withDelay(300, withTiming(1, { duration: 1100, easing: Easing.out(Easing.quad) })),
+    );
+  }, [progress]);
+  const indexes = Array.from({ length: PARTICLE_COUNT }, (_, index) => index);
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">
+      {indexes.map((index) => (
+        <Particle key={index} index={index} progress={progress} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { NEAR_DAY_COUNT } from "@candleday/domain/event/buildEventListItems";
+import { formatDaysLeft } from "@candleday/i18n";
+
+import { AppText } from "../common/AppText";
+
+type CountdownProps = { daysLeft: number; variant?: "count" | "countLarge" };
+
+/** "in 3 days" with the number enlarged, or "Today". */
+export function Countdown({ daysLeft, variant = "count" }: CountdownProps): ReactElement {
+  const text = formatDaysLeft(daysLeft);
+  const color = daysLeft >= 0 && daysLeft <= NEAR_DAY_COUNT ? "accent" : "mutedForeground";
+  const [, prefix, emphasizedText = text, suffix] = /^(.*?) ?(\d+) (.*)$/.exec(text) ?? [];
+  const renderWord = (word: string | undefined): ReactElement | null =>
+    word ? (
+      <AppText variant="secondary" color={color}>
+        {word}
+      </AppText>
+    ) : null;
+  // Sibling texts rather than nested ones, which would share one line height and clip the number.
+  return (
+    <View className="flex-row items-baseline gap-1">
+      {renderWord(prefix)}
+      <AppText variant={variant} color={color}>
+        {emphasizedText}
+      </AppText>
+      {renderWord(suffix)}
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import PartyPopper from "lucide-react-native/icons/party-popper";
+import Send from "lucide-react-native/icons/send";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents";
+import type { Tag } from "@candleday/domain/tag/tag";
+import {
+  formatAge,
+  formatDayAndMonth,
+  formatWeekdayAndDate,
+  joinDetails,
+  t,
+} from "@candleday/i18n";
+
+import { useTheme } from "../../theme/ThemeProvider";
+import { AppText } from "../common/AppText";
+import { Avatar } from "../common/Avatar";
+import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { TagBadge } from "../common/TagBadge";
+import { Touchable } from "../common/Touchable";
+import { Confetti } from "./Confetti";
+import { Countdown } from "./Countdown";
+import { getOccurrenceControlProps, type OccurrenceProps } from "./getOccurrenceControlProps";
+import { SelectionMark } from "./SelectionMark";
+import { TodayGradient } from "./TodayGradient";
+import { useEventTags } from "./useEventTags";
+
+type CardTextProps = { occurrence: EventOccurrence; tags: Tag[]; isCompact: boolean };
+
+function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement {
+  const { event, date, daysLeft, age } = occurrence;
+  const isToday = daysLeft === 0;
+  const color = isToday ? "onToday" : "foreground";
+  const caption = isToday
+    ? [t("today"), formatDayAndMonth(date)]
+    : [t("events:nextUp"), formatWeekdayAndDate(date, "short")];
+  const ageText = formatAge(event.kind, age, daysLeft);
+  return (
+    <View className="flex-1">
+      <AppText variant="secondaryStrong" color={isToday ? "onToday" : "mutedForeground"}>
+        {joinDetails(caption)}
+      </AppText>
+      <AppText variant={isCompact ? "count" : "cardTitle"} color={color}>
+        {event.title}
+      </AppText>
+      <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
+        {ageText !== null && (
+          <AppText variant="label" color={color} className="mr-1">
+            {ageText}
+          </AppText>
+        )}
+        {tags.map((tag) => (
+          <TagBadge key={tag.id} tag={tag} surface={isToday ? "today" : "card"} />
+        ))}
+      </View>
+      {!isToday && <Countdown daysLeft={daysLeft} variant="countLarge" />}
+    </View>
+  );
+}
+
+type EventCardProps = OccurrenceProps & {
+  /** One of several cards: Send greeting shrinks to an icon. */
+  isCompact: boolean;
+  hasConfetti: boolean;
+  onSendGreeting: () => void;
+};
+
+/** An event of today on amber, or the nearest event on the plain card colour. */
+export function EventCard(props: EventCardProps): ReactElement {
+  const { occurrence, isChecked, isCompact, hasConfetti, onSendGreeting } = props;
+  const { event } = occurrence;
+  const { isStacked } = useTheme();
+  const tags = useEventTags(event);
+  const isToday = occurrence.daysLeft === 0;
+  const canGreet = isToday && isChecked === undefined;
+  const hasIconButton = canGreet && isCompact && !isStacked;
+  const greetingLabel = t("events:greetEvent", { title: event.title });
+
+  return (
+    <View className={`overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"}`}>
+      {isToday && <TodayGradient />}
+      <View className="flex-row items-center">
+        <Touchable
+          {...getOccurrenceControlProps(props, tags)}
+          className={`flex-1 flex-row items-center gap-3 px-4 ${isCompact ? "py-3" : "py-4"}`}
+        >
+          {isChecked !== undefined && (
+            <SelectionMark isChecked={isChecked} color={isToday ? "onToday" : undefined} />
+          )}
+          {isChecked === undefined && !isStacked && (
+            <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />
+          )}
+          <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />
+          {canGreet && !isCompact && (
+            <View className="size-11 items-center justify-center">
+              {hasConfetti && <Confetti />}
+              <Icon icon={PartyPopper} color="onToday" size={28} />
+            </View>
+          )}
+        </Touchable>
+        {hasIconButton && (
+          <View className="mr-4">
+            {hasConfetti && <Confetti />}
+            <IconButton
+              label={greetingLabel}
+              icon={Send}
+              variant="today"
+              onPress={onSendGreeting}
+            />
+          </View>
+        )}
+      </View>
+      {canGreet && !hasIconButton && (
+        <View className="px-4 pb-4">
+          <Button
+            label={t("sendGreeting")}
+            accessibilityLabel={greetingLabel}
+            icon={Send}
+            variant="today"
+            onPress={onSendGreeting}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import type { CalendarMonth } from "@candleday/domain/calendar/calendarMonth";
+import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
+import { getMonthName, t } from "@candleday/i18n";
+
+import { useAppContext, useToday } from "../../runtime/useAppContext";
+import { CardSlice } from "../common/Card";
+import { SectionTitle } from "../common/Section";
+import { EventCard } from "./EventCard";
+import { EventRow } from "./EventRow";
+import type { SelectionStore } from "./selectionStore";
+
+function formatSectionTitle(month: CalendarMonth | null, currentYear: number): string {
+  if (month === null) return t("events:nextSevenDays");
+  const name = getMonthName(month.month);
+  return month.year === currentYear ? name : `${name} ${month.year}`;
+}
+
+export function SectionHeaderItem({ month }: { month: CalendarMonth | null }): ReactElement {
+  const today = useToday();
+  return (
+    <View className="pb-2 pt-4">
+      <SectionTitle title={formatSectionTitle(month, today.year)} />
+    </View>
+  );
+}
+
+type OccurrenceItemProps = {
+  item: Exclude<EventListItem, { type: "header" }>;
+  selectionStore: SelectionStore;
+};
+
+/** Connects a card or row to navigation and to multi-select. */
+export function OccurrenceItem({ item, selectionStore }: OccurrenceItemProps): ReactElement {
+  const navigation = useNavigation();
+  const { device } = useAppContext().services;
+  const { occurrence } = item;
+  const eventId = occurrence.event.id;
+  const isChecked = useStore(selectionStore, ({ isSelecting, selectedIds }) =>
+    isSelecting ? selectedIds.has(eventId) : undefined,
+  );
+
+  function toggleSelection(): void {
+    device.playSelectionHaptic();
+    selectionStore.getState().toggleEvent(eventId);
+  }
+
+  const openDetails = (): void => navigation.navigate("EventDetails", { eventId });
+  const occurrenceProps = {
+    occurrence,
+    isChecked,
+    onPress: isChecked === undefined ? openDetails : toggleSelection,
+    onLongPress: toggleSelection,
+  };
+
+  if (item.type === "row") {
+    return (
+      <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+        <EventRow {...occurrenceProps} />
+      </CardSlice>
+    );
+  }
+  return (
+    <View className="pt-2">
+      <EventCard
+        {...occurrenceProps}
+        isCompact={!item.isOnlyCard}
+        hasConfetti={item.isFirst}
+        onSendGreeting={() => navigation.navigate("GreetingComposer", { eventId })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useLayoutEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import { useStore } from "zustand";
+
+import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents";
+
+import { useTabBarStyle } from "../../navigation/useTabBarStyle";
+import { createSelectionStore, type SelectionStore } from "./selectionStore";
+
+/** Holds multi-select for the rows in `matches`. */
+export function useEventSelection(matches: readonly EventOccurrence[]): {
+  selectionStore: SelectionStore;
+  isSelecting: boolean;
+} {
+  const navigation = useNavigation();
+  const tabBarStyle = useTabBarStyle();
+  const [selectionStore] = useState(createSelectionStore);
+  const isSelecting = useStore(selectionStore, (state) => state.isSelecting);
+
+  // Delete must never remove an event that the search or filter hides.
+  useEffect(() => {
+    const { selectedIds, selectEvents } = selectionStore.getState();
+    if (selectedIds.size === 0) return;
+    selectEvents(matches.map(({ event }) => event.id).filter((id) => selectedIds.has(id)));
+  }, [matches, selectionStore]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: isSelecting ? { display: "none" } : tabBarStyle });
+  }, [navigation, isSelecting, tabBarStyle]);
+
+  useEffect(() => {
+    if (!isSelecting || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      selectionStore.getState().exitSelection();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isSelecting, selectionStore]);
+
+  return { selectionStore, isSelecting };
+}

@@ -1,0 +1,3 @@
+export function GreetingComposerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderDefaultsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SoundPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TagEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TagListScreen(): null {
+  return null;
+}

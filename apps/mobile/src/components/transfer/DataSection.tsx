@@ -1,0 +1,3 @@
+export function DataSection(): null {
+  return null;
+}

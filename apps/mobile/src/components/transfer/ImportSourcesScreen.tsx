@@ -1,0 +1,3 @@
+export function ImportSourcesScreen(): null {
+  return null;
+}

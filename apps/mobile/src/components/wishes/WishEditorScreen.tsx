@@ -1,0 +1,3 @@
+export function WishEditorScreen(): null {
+  return null;
+}

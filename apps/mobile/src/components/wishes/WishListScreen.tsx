@@ -1,0 +1,3 @@
+export function WishListScreen(): null {
+  return null;
+}

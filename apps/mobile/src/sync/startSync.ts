@@ -1,0 +1,26 @@
+import type { AppContext, SyncContext } from "../runtime/AppContext";
+import { createSerialQueue } from "../utils/createSerialQueue";
+import { syncReminders } from "./syncReminders";
+
+/** Syncs after every change to the data store, one run at a time. */
+export function startSync(context: SyncContext): AppContext["requestSync"] {
+  const enqueue = createSerialQueue();
+  let queuedSync: Promise<boolean> | null = null;
+  let hasSyncedReminders = false;
+
+  async function runSync(): Promise<boolean> {
+    queuedSync = null;
+    const areRemindersSynced = await syncReminders(context, !hasSyncedReminders);
+    hasSyncedReminders ||= areRemindersSynced;
+    return areRemindersSynced;
+  }
+
+  function requestSync(): Promise<boolean> {
+    // A run that has not started yet will see this change too.
+    queuedSync ??= enqueue(runSync);
+    return queuedSync;
+  }
+
+  context.dataStore.subscribe(() => void requestSync());
+  return requestSync;
+}

@@ -1,0 +1,59 @@
+import { vars } from "nativewind";
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from "react";
+import { useColorScheme, useWindowDimensions, View } from "react-native";
+
+import type { FontScale } from "@candleday/domain/settings/settings";
+
+import {
+  type Colors,
+  DARK_AVATAR_TINTS,
+  DARK_COLORS,
+  LIGHT_AVATAR_TINTS,
+  LIGHT_COLORS,
+  type Tint,
+} from "./colors";
+import { FONT_MULTIPLIERS } from "./typography";
+
+type Theme = {
+  isDark: boolean;
+  colors: Colors;
+  avatarTints: Tint[];
+  fontMultiplier: number;
+  /** True when the text is so large for the screen that a row's parts must stack. */
+  isStacked: boolean;
+};
+
+const MIN_UNSTACKED_WIDTH = 290;
+
+const ThemeContext = createContext<Theme | null>(null);
+
+type ThemeProviderProps = { fontScale: FontScale; children: ReactNode };
+
+export function ThemeProvider({ fontScale, children }: ThemeProviderProps): ReactElement {
+  const isDark = useColorScheme() === "dark";
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const dimensions = useWindowDimensions();
+  const fontMultiplier = FONT_MULTIPLIERS[fontScale];
+  const isStacked =
+    dimensions.width / (fontMultiplier * dimensions.fontScale) < MIN_UNSTACKED_WIDTH;
+
+  const theme = useMemo(() => {
+    const avatarTints = isDark ? DARK_AVATAR_TINTS : LIGHT_AVATAR_TINTS;
+    return { isDark, colors, avatarTints, fontMultiplier, isStacked };
+  }, [isDark, colors, fontMultiplier, isStacked]);
+  const colorVariables = useMemo(() => vars(colors), [colors]);
+
+  return (
+    <ThemeContext value={theme}>
+      <View className="flex-1 bg-background" style={colorVariables}>
+        {children}
+      </View>
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (theme === null) throw new Error("useTheme requires a ThemeProvider ancestor");
+  return theme;
+}

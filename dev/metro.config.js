@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite loads SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, {
+  input: "../apps/mobile/global.css",
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+
+import type { Preview } from "../createPreview";
+import { AppSection } from "./AppSection";
+import { ClockSection } from "./ClockSection";
+import { MessageSection } from "./MessageSection";
+import { NotificationSection } from "./NotificationSection";
+
+export function DevPanel({ preview }: { preview: Preview }): ReactElement {
+  return (
+    <aside className="panel" aria-label="Dev panel">
+      <AppSection preview={preview} />
+      <ClockSection preview={preview} />
+      <NotificationSection preview={preview} />
+
+      <MessageSection preview={preview} />
+    </aside>
+  );
+}

@@ -1,0 +1,46 @@
+import { createRuntime } from "../apps/mobile/src/runtime/createRuntime";
+import { addEvents } from "../apps/mobile/src/stores/eventActions";
+import { buildDraft } from "./buildEvent";
+import { createFakeClock } from "./fakes/createFakeClock";
+import { createFakeSoundPlayer } from "./fakes/createFakeSoundPlayer";
+import { createFakeStorage } from "./fakes/createFakeStorage";
+import { createFakes } from "./fakes/createFakes";
+import { createTestDatabase } from "./fakes/createTestDatabase";
+import { createTransferFakes } from "./fakes/createTransferFakes";
+
+/** One simulated phone. A new runtime on the same services is a restart of the app. */
+export function createTestServices({
+  now = "2027-03-14T08:00",
+  timeZone = "Europe/London",
+  permission = "granted",
+  database = createTestDatabase(),
+} = {}) {
+  const clock = createFakeClock(() => 0, timeZone);
+  clock.setLocalTime(now);
+  const fakes = createFakes(clock);
+  fakes.notifier.store.setState({ permission });
+  return {
+    ...fakes,
+    ...createTransferFakes(),
+    database,
+    openDatabase: async () => database,
+    storage: createFakeStorage(),
+    soundPlayer: createFakeSoundPlayer(),
+    TimePicker: () => null,
+  };
+}
+
+/** Starts the app without a UI, stores `events` (overrides for `buildDraft`) and syncs. */
+export async function createTestContext({ events = [], services, ...serviceOptions } = {}) {
+  const context = await createRuntime(services ?? createTestServices(serviceOptions)).loadContext();
+  await addEvents(context, events.map(buildDraft));
+  await context.requestSync();
+  return context;
+}
+
+/** Returns the pending event reminders, soonest first, without the reschedule prompts. */
+export function listPendingReminders({ notifier }) {
+  return notifier.store
+    .getState()
+    .pendingNotifications.filter(({ id }) => id.startsWith("reminder/"));
+}

@@ -1,0 +1,23 @@
+import type { Unsubscribe } from "@candleday/platform";
+
+type Emitter<Value> = {
+  emit: (value: Value) => void;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+};
+
+/** Holds a value emitted before anyone subscribes, as the OS does for a cold start. */
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  const heldValues: Value[] = [];
+  return {
+    emit(value) {
+      if (listeners.size === 0) heldValues.push(value);
+      for (const listener of listeners) listener(value);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      for (const value of heldValues.splice(0)) listener(value);
+      return () => listeners.delete(listener);
+    },
+  };
+}
