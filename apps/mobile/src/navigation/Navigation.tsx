@@ -1,6 +1,4 @@
 import {
-  DarkTheme,
-  DefaultTheme,
   NavigationContainer,
   type Theme,
   useNavigationContainerRef,
@@ -12,11 +10,19 @@ import type { StackParamList } from "./routes";
 import { StackNavigator } from "./StackNavigator";
 import { useExternalNavigation } from "./useExternalNavigation";
 
+const SYSTEM_FONTS: Theme["fonts"] = {
+  regular: { fontFamily: "System", fontWeight: "400" },
+  medium: { fontFamily: "System", fontWeight: "500" },
+  bold: { fontFamily: "System", fontWeight: "600" },
+  heavy: { fontFamily: "System", fontWeight: "700" },
+};
+
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
   return useMemo(
     () => ({
-      ...(isDark ? DarkTheme : DefaultTheme),
+      dark: isDark,
+      fonts: SYSTEM_FONTS,
       colors: {
         primary: colors.accent,
         background: colors.background,

@@ -19,6 +19,8 @@ type Theme = {
   colors: Colors;
   avatarTints: Tint[];
   fontMultiplier: number;
+  /** The window width divided by the app's and the system's text scale. */
+  scaledWidth: number;
   /** True when the text is so large for the screen that a row's parts must stack. */
   isStacked: boolean;
 };
@@ -34,13 +36,13 @@ export function ThemeProvider({ fontScale, children }: ThemeProviderProps): Reac
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const dimensions = useWindowDimensions();
   const fontMultiplier = FONT_MULTIPLIERS[fontScale];
-  const isStacked =
-    dimensions.width / (fontMultiplier * dimensions.fontScale) < MIN_UNSTACKED_WIDTH;
+  const scaledWidth = dimensions.width / (fontMultiplier * dimensions.fontScale);
 
   const theme = useMemo(() => {
     const avatarTints = isDark ? DARK_AVATAR_TINTS : LIGHT_AVATAR_TINTS;
-    return { isDark, colors, avatarTints, fontMultiplier, isStacked };
-  }, [isDark, colors, fontMultiplier, isStacked]);
+    const isStacked = scaledWidth < MIN_UNSTACKED_WIDTH;
+    return { isDark, colors, avatarTints, fontMultiplier, scaledWidth, isStacked };
+  }, [isDark, colors, fontMultiplier, scaledWidth]);
   const colorVariables = useMemo(() => vars(colors), [colors]);
 
   return (

@@ -21,7 +21,8 @@ const TEXT_VARIANTS = {
   secondary: { fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
-  tab: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+  badge: { fontSize: 10, lineHeight: 15, fontWeight: "700" },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -90,7 +90,7 @@ export function EventCard(props: EventCardProps): ReactElement {
           {isChecked !== undefined && (
             <SelectionMark isChecked={isChecked} color={isToday ? "onToday" : undefined} />
           )}
-          {isChecked === undefined && !isStacked && (
+          {!isStacked && (
             <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />
           )}
           <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />

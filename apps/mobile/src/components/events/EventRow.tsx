@@ -23,7 +23,8 @@ export function EventRow(props: OccurrenceProps): ReactElement {
       {...getOccurrenceControlProps(props, tags)}
       className="flex-row items-center gap-3 px-3.5 py-3"
     >
-      {isChecked === undefined ? <Avatar event={event} /> : <SelectionMark isChecked={isChecked} />}
+      {isChecked !== undefined && <SelectionMark isChecked={isChecked} />}
+      {!isStacked && <Avatar event={event} />}
       <View className="flex-1 gap-0.5">
         <AppText variant="bodyStrong">{event.title}</AppText>
         <AppText variant="secondary" color="mutedForeground">

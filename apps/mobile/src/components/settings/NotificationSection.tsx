@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Music from "lucide-react-native/icons/music";
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import { addDays, compareDates } from "@candleday/domain/date/calendarDate";
+import { formatDate, t } from "@candleday/i18n";
+
+import { useAppData, useReminderState, useToday } from "../../runtime/useAppContext";
+import { useTheme } from "../../theme/ThemeProvider";
+import { Card } from "../common/Card";
+import { ListRow } from "../common/ListRow";
+import { Section } from "../common/Section";
+import { TimeRow } from "../common/TimeRow";
+import { ReminderBanner } from "../events/ReminderBanner";
+import { useSettings } from "./useSettings";
+
+function useScheduleNote(): string | null {
+  const today = useToday();
+  const isEnabled = useAppData((data) => data.settings.notificationsEnabled);
+  const { permission, hasSyncFailed, firstUnscheduledAt } = useReminderState((state) => state);
+  if (!isEnabled) return t("settings:remindersOff");
+  if (permission !== "granted" || hasSyncFailed || firstUnscheduledAt === null) return null;
+  const lastCoveredDate = addDays(firstUnscheduledAt, -1);
+  const date = compareDates(lastCoveredDate, today) < 0 ? today : lastCoveredDate;
+  return t("settings:remindersUntil", { date: formatDate(date) });
+}
+
+export function NotificationSection(): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { settings, changeSettings } = useSettings();
+  const offsetSummary = settings.defaultOffsets
+    .map((count) => t("shortOffset", { count }))
+    .join(", ");
+  return (
+    <Section title={t("settings:notifications")} footnote={useScheduleNote()}>
+      <ReminderBanner />
+      <Card>
+        <ListRow
+          icon={Bell}
+          label={t("settings:reminders")}
+          trailing={
+            <Switch
+              aria-label={t("settings:reminders")}
+              value={settings.notificationsEnabled}
+              onValueChange={(notificationsEnabled) => changeSettings({ notificationsEnabled })}
+              trackColor={{ true: colors.accentFill, false: colors.subtleForeground }}
+              thumbColor={colors.onFill}
+            />
+          }
+        />
+        <ListRow
+          icon={CalendarClock}
+          label={t("settings:defaults.label")}
+          value={offsetSummary || t("settings:defaults.none")}
+          onPress={() => navigation.navigate("ReminderDefaults")}
+        />
+        <TimeRow
+          value={settings.defaultTime}
+          onChange={(defaultTime) => changeSettings({ defaultTime })}
+        />
+        <ListRow
+          icon={Music}
+          label={t("settings:sound.title")}
+          value={t(`notifications:sounds.${settings.soundName}`)}
+          onPress={() => navigation.navigate("SoundPicker")}
+        />
+      </Card>
+    </Section>
+  );
+}
