@@ -69,7 +69,7 @@ async function reconcileNotifications(
 
 function groupByEventId(pendingIds: string[]): NotificationIdsByEventId {
   const notificationIds: NotificationIdsByEventId = {};
-  for (const id of [...pendingIds].sort()) {
+  for (const id of pendingIds) {
     const eventId = parseReminderId(id)?.eventId;
     if (eventId !== undefined) notificationIds[eventId] = [...(notificationIds[eventId] ?? []), id];
   }

@@ -54,9 +54,9 @@ export function CalendarScreen(): ReactElement {
   );
   const title = (
     <>
-      {monthName}{" "}
+      {monthName}
       <AppText variant="screenTitle" color="mutedForeground">
-        {selectedDate.year}
+        {` ${selectedDate.year}`}
       </AppText>
     </>
   );
