@@ -14,7 +14,7 @@ export type Preview = {
   standIns: StandIns;
   store: StoreApi<{ runtime: Runtime; launchCount: number }>;
   /** Simulates a cold start. */
-  relaunchApp: () => void;
+  relaunchApp: () => Promise<void>;
   completeOnboarding: () => Promise<void>;
   loadSampleData: (name: SampleDataName) => Promise<void>;
   updateSettings: (change: Partial<Settings>) => Promise<void>;
@@ -40,11 +40,14 @@ export function createPreview(): Preview {
   return {
     standIns,
     store,
-    relaunchApp: () =>
+    async relaunchApp() {
+      // The old runtime shares the page's connection, so its transactions must end first.
+      await Promise.allSettled([loadContext().then((context) => context.requestSync())]);
       store.setState((state) => ({
         runtime: createRuntime(standIns),
         launchCount: state.launchCount + 1,
-      })),
+      }));
+    },
     async completeOnboarding() {
       await writeOnboardingCompleted(storage);
       await notifier.requestPermission();

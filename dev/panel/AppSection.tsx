@@ -8,7 +8,7 @@ export function AppSection({ preview }: { preview: Preview }): ReactElement {
   async function launchWithSampleData(name: SampleDataName): Promise<void> {
     await preview.completeOnboarding();
     await preview.loadSampleData(name).catch((error: Error) => alert(error.message));
-    preview.relaunchApp();
+    await preview.relaunchApp();
   }
 
   return (

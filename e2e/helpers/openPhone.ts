@@ -78,7 +78,7 @@ export async function openPhone(
       await preview.updateSettings({ fontScale: state.fontScale });
       if (!state.isFirstLaunch) await preview.completeOnboarding();
       if (state.sampleData) await preview.loadSampleData(state.sampleData);
-      preview.relaunchApp();
+      await preview.relaunchApp();
     },
     { now, sampleData, isFirstLaunch, fontScale: display.fontScale },
   );

@@ -37,7 +37,7 @@ export const SETTINGS_SCENES: Scene[] = [
     navigate: (page) =>
       page.evaluate(() => {
         window.preview.standIns.openDatabase = () => Promise.reject(new Error("disk I/O error"));
-        window.preview.relaunchApp();
+        return window.preview.relaunchApp();
       }),
   },
   {
@@ -46,7 +46,7 @@ export const SETTINGS_SCENES: Scene[] = [
       page.evaluate(async () => {
         const connection = await window.preview.standIns.openDatabase();
         await connection.execute("PRAGMA user_version = 99");
-        window.preview.relaunchApp();
+        return window.preview.relaunchApp();
       }),
   },
 ];
