@@ -5,6 +5,7 @@ import { AppSection } from "./AppSection";
 import { ClockSection } from "./ClockSection";
 import { MessageSection } from "./MessageSection";
 import { NotificationSection } from "./NotificationSection";
+import { WidgetSection } from "./WidgetSection";
 
 export function DevPanel({ preview }: { preview: Preview }): ReactElement {
   return (
@@ -14,6 +15,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactElement {
       <NotificationSection preview={preview} />
 
       <MessageSection preview={preview} />
+      <WidgetSection preview={preview} />
     </aside>
   );
 }

@@ -1,6 +1,7 @@
 import type { AppContext, SyncContext } from "../runtime/AppContext";
 import { createSerialQueue } from "../utils/createSerialQueue";
 import { syncReminders } from "./syncReminders";
+import { syncWidget } from "./syncWidget";
 
 /** Syncs after every change to the data store, one run at a time. */
 export function startSync(context: SyncContext): AppContext["requestSync"] {
@@ -12,7 +13,8 @@ export function startSync(context: SyncContext): AppContext["requestSync"] {
     queuedSync = null;
     const areRemindersSynced = await syncReminders(context, !hasSyncedReminders);
     hasSyncedReminders ||= areRemindersSynced;
-    return areRemindersSynced;
+    const isWidgetSynced = syncWidget(context);
+    return areRemindersSynced && isWidgetSynced;
   }
 
   function requestSync(): Promise<boolean> {
