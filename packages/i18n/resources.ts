@@ -9,9 +9,9 @@ import events from "./locales/en/events.json";
 import greeting from "./locales/en/greeting.json";
 import notifications from "./locales/en/notifications.json";
 import onboarding from "./locales/en/onboarding.json";
+import permissions from "./locales/en/permissions.json";
 import settings from "./locales/en/settings.json";
 import tags from "./locales/en/tags.json";
-import widget from "./locales/en/widget.json";
 import wishes from "./locales/en/wishes.json";
 
 export const englishResources = {
@@ -26,8 +26,8 @@ export const englishResources = {
   greeting,
   notifications,
   onboarding,
+  permissions,
   settings,
   tags,
-  widget,
   wishes,
 };
