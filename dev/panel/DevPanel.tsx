@@ -5,6 +5,7 @@ import { AppSection } from "./AppSection";
 import { ClockSection } from "./ClockSection";
 import { MessageSection } from "./MessageSection";
 import { NotificationSection } from "./NotificationSection";
+import { TransferSection } from "./TransferSection";
 import { WidgetSection } from "./WidgetSection";
 
 export function DevPanel({ preview }: { preview: Preview }): ReactElement {
@@ -14,6 +15,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactElement {
       <ClockSection preview={preview} />
       <NotificationSection preview={preview} />
 
+      <TransferSection preview={preview} />
       <MessageSection preview={preview} />
       <WidgetSection preview={preview} />
     </aside>

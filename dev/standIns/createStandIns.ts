@@ -7,10 +7,12 @@ import type { Services } from "@candleday/platform";
 
 import { createFakeClock } from "../../test/fakes/createFakeClock";
 import { createFakes, type Fakes } from "../../test/fakes/createFakes";
-import { createTransferFakes, type TransferFakes } from "../../test/fakes/createTransferFakes";
 import { BrowserTimePicker } from "./BrowserTimePicker";
+import { createTransferStandIns, type TransferStandIns } from "./createTransferStandIns";
 
-export type StandIns = Fakes & TransferFakes & Omit<Services, keyof Fakes | keyof TransferFakes>;
+export type StandIns = Fakes &
+  TransferStandIns &
+  Omit<Services, keyof Fakes | keyof TransferStandIns>;
 
 /** Keeps the state of the simulated phone over a page reload. */
 function persistStore<State>(key: string, store: StoreApi<State>): void {
@@ -25,7 +27,7 @@ export function createStandIns(): StandIns {
   persistStore("preview.notifier", fakes.notifier.store);
   return {
     ...fakes,
-    ...createTransferFakes(),
+    ...createTransferStandIns(),
     TimePicker: BrowserTimePicker,
     // These three libraries run in a browser, so the preview uses the app's own adapters.
     openDatabase,

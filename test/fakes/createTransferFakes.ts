@@ -1,19 +1,13 @@
-import type { Backup, ContactsReader, FileExchange } from "@candleday/platform";
+import { createFakeBackup, type FakeBackup } from "./createFakeBackup";
+import { createFakeContactsReader, type FakeContactsReader } from "./createFakeContactsReader";
+import { createFakeFileExchange, type FakeFileExchange } from "./createFakeFileExchange";
 
-export type TransferFakes = { contacts: ContactsReader; files: FileExchange; backup: Backup };
+type TransferFakes = { contacts: FakeContactsReader; files: FakeFileExchange; backup: FakeBackup };
 
 export function createTransferFakes(): TransferFakes {
   return {
-    contacts: {
-      hasUniqueContactIds: true,
-      requestPermission: async () => "denied",
-      presentAccessPicker: async () => undefined,
-      readContacts: async () => [],
-    },
-    files: { pickFile: async () => ({ status: "cancelled" }), shareFile: async () => undefined },
-    backup: {
-      write: async () => ({ status: "failed", reason: "unavailable" }),
-      read: async () => ({ status: "failed", reason: "unavailable" }),
-    },
+    contacts: createFakeContactsReader(),
+    files: createFakeFileExchange(),
+    backup: createFakeBackup(),
   };
 }

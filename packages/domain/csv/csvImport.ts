@@ -53,8 +53,6 @@ export type ParsedCsv = {
   undatedContactCount: number;
   /** Columns that hold values and map to no field. Empty for a contacts export. */
   ignoredColumnNames: string[];
-  /** True when `dateOrder` decided the reading of at least one date. */
-  usesDateOrderOption: boolean;
 };
 
 /** `example` is a date from the file, and `numbers` are its first two numbers. */

@@ -3,7 +3,7 @@ import { isExistingDate } from "../event/eventSchema";
 import type { DateOrder } from "./csvImport";
 import type { UnorderedDate } from "./parseDateCell";
 
-const DATE_ORDERS: DateOrder[] = ["dayFirst", "monthFirst"];
+export const DATE_ORDERS: DateOrder[] = ["dayFirst", "monthFirst"];
 
 export function applyDateOrder(
   { numbers: [first, second], year }: Pick<UnorderedDate, "numbers" | "year">,

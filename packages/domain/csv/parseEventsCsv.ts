@@ -123,7 +123,6 @@ function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult
     ...result,
     errors: [...listErrorsAboveHeader(table, currentYear), ...result.errors],
     ignoredColumnNames: listIgnoredColumnNames(table),
-    usesDateOrderOption: example !== undefined,
   };
 }
 

@@ -4,6 +4,7 @@ import { prepareDatabase } from "../db/database";
 import { loadDataStore } from "../stores/dataStore";
 import { createDeviceStore } from "../stores/deviceStore";
 import { createNoticeStore } from "../stores/noticeStore";
+import { createPickedFileStore } from "../stores/pickedFileStore";
 import { loadReminderStore } from "../stores/reminderStore";
 import { startSync } from "../sync/startSync";
 import { logError } from "../utils/logError";
@@ -27,6 +28,7 @@ async function createAppContext(services: Services): Promise<AppContext> {
       ...syncContext,
       deviceStore: createDeviceStore(services),
       noticeStore: createNoticeStore(),
+      pickedFileStore: createPickedFileStore(),
       requestSync: startSync(syncContext),
     };
   } catch (error) {

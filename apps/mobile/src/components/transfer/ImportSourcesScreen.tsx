@@ -1,3 +1,61 @@
-export function ImportSourcesScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import BookUser from "lucide-react-native/icons/book-user";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import type { ReactElement } from "react";
+
+import { t } from "@candleday/i18n";
+
+import { useAppContext } from "../../runtime/useAppContext";
+import { Card } from "../common/Card";
+import { ListRow } from "../common/ListRow";
+import { ScrollScreen } from "../common/ScrollScreen";
+import { Section } from "../common/Section";
+import { TransferHeading } from "./TransferHeading";
+import { useFilePicker } from "./useFilePicker";
+
+export function ImportSourcesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { backup } = useAppContext().services;
+  const pickFile = useFilePicker();
+  return (
+    <ScrollScreen>
+      <TransferHeading title={t("backup:sources.title")} subtitle={t("backup:sources.subtitle")} />
+      <Section title={t("backup:sources.addSection")}>
+        <Card>
+          <ListRow
+            icon={BookUser}
+            label={t("backup:sources.contacts")}
+            description={t("backup:sources.contactsDescription")}
+            onPress={() => navigation.navigate("ContactsImport")}
+          />
+          <ListRow
+            icon={FileSpreadsheet}
+            label={t("backup:sources.csv")}
+            description={t("backup:sources.csvDescription")}
+            onPress={pickFile}
+          />
+        </Card>
+      </Section>
+      <Section title={t("backup:sources.restoreSection")}>
+        <Card>
+          {backup && (
+            <ListRow
+              icon={CloudDownload}
+              label={t("backup:sources.cloud")}
+              description={t("backup:sources.cloudDescription")}
+              onPress={() => navigation.navigate("Restore")}
+            />
+          )}
+          <ListRow
+            icon={ArchiveRestore}
+            label={t("backup:sources.backupFile")}
+            description={t("backup:sources.backupFileDescription")}
+            onPress={pickFile}
+          />
+        </Card>
+      </Section>
+    </ScrollScreen>
+  );
 }
