@@ -43,11 +43,20 @@
 .phone textarea {
   field-sizing: content;
 }
-.phone [role="switch"] {
-  cursor: pointer;
+.phone [data-testid="header-button"] {
+  margin-inline: 8px;
+}
+.phone div:has(> input[role="switch"]) {
+  scale: 1.25;
+  transform-origin: right;
+}
+.phone div:has(> input[role="switch"]) > :first-child {
+  height: 100%;
 }
 .phone div:has(+ input[role="switch"]) {
-  background-color: #ffffff;
+  scale: 0.82;
+  /* biome-ignore lint/complexity/noImportantStyles: overrides an inline default colour. */
+  background-color: #ffffff !important;
 }
 
 .time-picker {

@@ -2,11 +2,10 @@
 import path from "node:path";
 
 import { launchChromium } from "../scripts/launchChromium";
-import { waitUntilStable } from "./helpers/actions";
 import { DISPLAYS, type Display, openPhone } from "./helpers/openPhone";
 import { servePreview } from "./helpers/servePreview";
+import { showScene } from "./helpers/showScene";
 import { SCENES } from "./scenes";
-import type { Scene } from "./scenes/Scene";
 
 const OUTPUT_DIRECTORY = "screenshots";
 
@@ -14,20 +13,18 @@ async function renderScreenshots(namePattern: RegExp): Promise<void> {
   const server = await servePreview();
   const browser = await launchChromium();
 
-  async function renderScene(scene: Scene, display: Display): Promise<void> {
-    const { page, problems, close } = await openPhone(browser, server.url, { ...scene, display });
-    await scene.navigate?.(page);
-    await waitUntilStable(page);
-    const filePath = path.join(OUTPUT_DIRECTORY, display.name, `${scene.name}.png`);
-    await page.screenshot({ path: filePath });
-    console.log([filePath, ...problems].join("\n  "));
-    await close();
+  async function renderDisplay(display: Display): Promise<void> {
+    const phone = await openPhone(browser, server.url, display);
+    for (const scene of SCENES.filter(({ name }) => namePattern.test(name))) {
+      await showScene(phone, scene);
+      const filePath = path.join(OUTPUT_DIRECTORY, display.name, `${scene.name}.png`);
+      await phone.page.screenshot({ path: filePath });
+      console.log([filePath, ...new Set(phone.problems)].join(" | "));
+    }
   }
 
   try {
-    for (const scene of SCENES.filter(({ name }) => namePattern.test(name))) {
-      await Promise.all(DISPLAYS.map((display) => renderScene(scene, display)));
-    }
+    await Promise.all(DISPLAYS.map(renderDisplay));
   } finally {
     await browser.close();
     await server.close();

@@ -6,6 +6,6 @@ export default defineConfig({
     globalSetup: ["e2e/helpers/globalSetup.ts"],
     testTimeout: 120_000,
     hookTimeout: 60_000,
-    maxWorkers: 2,
+    maxWorkers: "75%",
   },
 });

@@ -36,52 +36,74 @@ export type PhoneState = {
   now?: string;
 };
 
-/** `problems` collects console errors, uncaught errors and requests to other hosts. */
-export type Phone = { page: Page; problems: string[]; close: () => Promise<void> };
+export type Phone = {
+  page: Page;
+  /** Console errors, uncaught errors and requests to other hosts since the last `installApp`. */
+  problems: string[];
+  /** Erases all storage, then launches the app in `state`. */
+  installApp: (state?: PhoneState) => Promise<void>;
+};
 
-type OpenPhoneOptions = PhoneState & { display?: Display; hasMotion?: boolean };
+function collectProblems(page: Page, previewUrl: string): string[] {
+  const problems: string[] = [];
+  page.on("pageerror", (error) => problems.push(`Uncaught error: ${error.message}`));
+  page.on("console", (message) => {
+    if (message.type() === "error") problems.push(`Console error: ${message.text()}`);
+  });
+  page.context().on("request", (request) => {
+    const { protocol, host } = new URL(request.url());
+    const isExternal = protocol.startsWith("http") && host !== new URL(previewUrl).host;
+    if (isExternal) problems.push(`Request to another host: ${request.url()}`);
+  });
+  return problems;
+}
 
-/** Opens the preview in a new browser profile and launches the app in the given state. */
+/** Opens a browser profile that stands for one phone. Reuse it: a new profile takes a second. */
 export async function openPhone(
   browser: Browser,
   previewUrl: string,
-  options: OpenPhoneOptions = {},
+  display: Display = LIGHT_DISPLAY,
 ): Promise<Phone> {
-  const { display = LIGHT_DISPLAY, now = "2027-03-14T08:00", sampleData, isFirstLaunch } = options;
   const context = await browser.newContext({
     viewport: display.viewport,
     colorScheme: display.colorScheme,
     deviceScaleFactor: 2,
     locale: "en-GB",
     timezoneId: "Europe/London",
-    reducedMotion: options.hasMotion ? "no-preference" : "reduce",
+    reducedMotion: "reduce",
   });
   const page = await context.newPage();
-  const problems: string[] = [];
-  page.on("pageerror", (error) => problems.push(`Uncaught error: ${error.message}`));
-  page.on("console", (message) => {
-    if (message.type() === "error") problems.push(`Console error: ${message.text()}`);
-  });
-  context.on("request", (request) => {
-    const { protocol, host } = new URL(request.url());
-    const isExternal = protocol.startsWith("http") && host !== new URL(previewUrl).host;
-    if (isExternal) problems.push(`Request to another host: ${request.url()}`);
-  });
+  const devTools = await context.newCDPSession(page);
+  const problems = collectProblems(page, previewUrl);
 
-  await page.goto(previewUrl);
-  await page.getByRole("button", { name: "Add manually" }).waitFor();
-  await page.evaluate(
-    async (state) => {
-      const { preview } = window;
-      preview.standIns.clock.setLocalTime(state.now);
-      preview.standIns.device.enterForeground();
-      await preview.updateSettings({ fontScale: state.fontScale });
-      if (!state.isFirstLaunch) await preview.completeOnboarding();
-      if (state.sampleData) await preview.loadSampleData(state.sampleData);
-      await preview.relaunchApp();
-    },
-    { now, sampleData, isFirstLaunch, fontScale: display.fontScale },
-  );
-  await page.getByRole("heading", { name: isFirstLaunch ? "Candleday" : "Events" }).waitFor();
-  return { page, problems, close: () => context.close() };
+  async function installApp({
+    now = "2027-03-14T08:00",
+    sampleData,
+    isFirstLaunch,
+  }: PhoneState = {}): Promise<void> {
+    await page.goto("about:blank");
+    const { origin } = new URL(previewUrl);
+    await devTools.send("Storage.clearDataForOrigin", {
+      origin,
+      storageTypes: "local_storage,file_systems",
+    });
+    problems.length = 0;
+    await page.goto(previewUrl);
+    await page.getByRole("button", { name: "Add manually" }).waitFor();
+    await page.evaluate(
+      async (state) => {
+        const { preview } = window;
+        preview.standIns.clock.setLocalTime(state.now);
+        preview.standIns.device.enterForeground();
+        await preview.updateSettings({ fontScale: state.fontScale });
+        if (!state.isFirstLaunch) await preview.completeOnboarding();
+        if (state.sampleData) await preview.loadSampleData(state.sampleData);
+        await preview.relaunchApp();
+      },
+      { now, sampleData, isFirstLaunch, fontScale: display.fontScale },
+    );
+    await page.getByRole("heading", { name: isFirstLaunch ? "Candleday" : "Events" }).waitFor();
+  }
+
+  return { page, problems, installApp };
 }

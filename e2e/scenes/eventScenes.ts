@@ -31,8 +31,10 @@ export const EVENT_SCENES: Scene[] = [
   {
     name: "events-next-up",
     sampleData: "typical",
-    navigate: (page) =>
-      page.evaluate(() => window.preview.moveClock(Date.parse("2027-03-15T07:00Z"))),
+    async navigate(page) {
+      await page.evaluate(() => window.preview.moveClock(Date.parse("2027-03-15T07:00Z")));
+      await clickControl(page, "Dismiss");
+    },
   },
   { name: "events-long-content", sampleData: "longContent" },
   {

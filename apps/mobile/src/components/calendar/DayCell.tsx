@@ -46,7 +46,7 @@ export const DayCell = memo(function DayCell({
       aria-checked={isSelected}
       tabIndex={onSelect ? 0 : -1}
       onPress={() => onSelect?.(date)}
-      className="h-[52px] w-[14.28%] items-center gap-[3px] pt-1"
+      className="h-[54px] w-[14.28%] items-center gap-px pt-1.5"
     >
       {/* Seven columns leave no room for the system's text size on top of the app's. */}
       <View className={`size-9 items-center justify-center rounded-full ${className}`}>
@@ -62,7 +62,7 @@ export const DayCell = memo(function DayCell({
         <View testID="event-dot" className="size-1.5 rounded-full bg-accentFill" />
       )}
       {eventCount > 1 && (
-        <View className="absolute -top-0.5 right-0 min-w-4 items-center rounded-full bg-todayMiddle px-1">
+        <View className="absolute right-0 top-0.5 min-w-4 items-center rounded-full bg-todayMiddle px-1">
           <AppText variant="badge" color="onToday" maxFontSizeMultiplier={1}>
             {eventCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : eventCount}
           </AppText>

@@ -12,6 +12,7 @@ type TextButtonProps = {
   disabled?: boolean;
   /** Limits the system text size, for a bar whose height is fixed. */
   maxFontSizeMultiplier?: number;
+  testID?: string;
 };
 
 /** An inline action in the accent colour. */
@@ -22,12 +23,14 @@ export function TextButton({
   variant = "labelStrong",
   disabled,
   maxFontSizeMultiplier,
+  testID,
 }: TextButtonProps): ReactElement {
   return (
     <Touchable
       label={accessibilityLabel}
       onPress={() => onPress()}
       disabled={disabled}
+      testID={testID}
       className="min-h-11 min-w-11 items-center justify-center px-2"
     >
       <AppText variant={variant} color="accent" maxFontSizeMultiplier={maxFontSizeMultiplier}>

@@ -27,6 +27,7 @@ export function useHeaderButton(
           variant={variant}
           onPress={() => buttonRef.current?.onPress()}
           maxFontSizeMultiplier={1.2}
+          testID="header-button"
         />
       );
     navigation.setOptions({ [side]: renderButton });

@@ -1,11 +1,12 @@
 import { type RefObject, useRef } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import { Keyboard, type LayoutChangeEvent } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { FieldName } from "./useEventForm";
 
-const TOP_MARGIN = 12;
+// Keeps the preceding field in view, so the user does not lose their position in the form.
+const TOP_MARGIN = 180;
 
 type FieldScroller = {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
@@ -26,6 +27,7 @@ export function useScrollToField(): FieldScroller {
         for (const field of fields) offsetsRef.current.set(field, nativeEvent.layout.y);
       },
     scrollToFirstField(fields) {
+      Keyboard.dismiss();
       const offset = Math.min(...fields.map((field) => offsetsRef.current.get(field) ?? 0));
       scrollRef.current?.scrollTo({
         y: Math.max(0, offset - TOP_MARGIN),

@@ -6,10 +6,10 @@ import { formatDaysLeft } from "@candleday/i18n";
 
 import { AppText } from "../common/AppText";
 
-type CountdownProps = { daysLeft: number; variant?: "count" | "countLarge" };
+type CountdownProps = { daysLeft: number; isVertical?: boolean };
 
 /** "in 3 days" with the number enlarged, or "Today". */
-export function Countdown({ daysLeft, variant = "count" }: CountdownProps): ReactElement {
+export function Countdown({ daysLeft, isVertical = false }: CountdownProps): ReactElement {
   const text = formatDaysLeft(daysLeft);
   const color = daysLeft >= 0 && daysLeft <= NEAR_DAY_COUNT ? "accent" : "mutedForeground";
   const [, prefix, emphasizedText = text, suffix] = /^(.*?) ?(\d+) (.*)$/.exec(text) ?? [];
@@ -21,9 +21,9 @@ export function Countdown({ daysLeft, variant = "count" }: CountdownProps): Reac
     ) : null;
   // Sibling texts rather than nested ones, which would share one line height and clip the number.
   return (
-    <View className="flex-row items-baseline gap-1">
+    <View className={isVertical ? "min-w-11 items-center" : "flex-row items-baseline gap-1"}>
       {renderWord(prefix)}
-      <AppText variant={variant} color={color}>
+      <AppText variant={isVertical ? "countLarge" : "count"} color={color}>
         {emphasizedText}
       </AppText>
       {renderWord(suffix)}

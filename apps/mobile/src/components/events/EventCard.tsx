@@ -28,6 +28,8 @@ import { SelectionMark } from "./SelectionMark";
 import { TodayGradient } from "./TodayGradient";
 import { useEventTags } from "./useEventTags";
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 type CardTextProps = { occurrence: EventOccurrence; tags: Tag[]; isCompact: boolean };
 
 function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement {
@@ -37,13 +39,17 @@ function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement 
   const caption = isToday
     ? [t("today"), formatDayAndMonth(date)]
     : [t("events:nextUp"), formatWeekdayAndDate(date, "short")];
+  const largeTitleVariant = isCompact ? "count" : "cardTitle";
   const ageText = formatAge(event.kind, age, daysLeft);
   return (
     <View className="flex-1">
       <AppText variant="secondaryStrong" color={isToday ? "onToday" : "mutedForeground"}>
         {joinDetails(caption)}
       </AppText>
-      <AppText variant={isCompact ? "count" : "cardTitle"} color={color}>
+      <AppText
+        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? "wish" : largeTitleVariant}
+        color={color}
+      >
         {event.title}
       </AppText>
       <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
@@ -56,7 +62,6 @@ function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement 
           <TagBadge key={tag.id} tag={tag} surface={isToday ? "today" : "card"} />
         ))}
       </View>
-      {!isToday && <Countdown daysLeft={daysLeft} variant="countLarge" />}
     </View>
   );
 }
@@ -94,7 +99,8 @@ export function EventCard(props: EventCardProps): ReactElement {
             <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />
           )}
           <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />
-          {canGreet && !isCompact && (
+          {!isToday && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
+          {canGreet && !isCompact && !isStacked && (
             <View className="size-11 items-center justify-center">
               {hasConfetti && <Confetti />}
               <Icon icon={PartyPopper} color="onToday" size={28} />

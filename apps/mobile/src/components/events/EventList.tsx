@@ -24,7 +24,7 @@ type EventListProps = {
   listRef: RefObject<FlashListRef<EventListItem> | null>;
 };
 
-// Memoized, so that a keystroke re-renders the rows only once its results are ready.
+// Memoized, so that focusing the search field does not re-render the list.
 export const EventList = memo(function EventList({
   items,
   selectionStore,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import {
   buildEventListItems,
@@ -37,19 +37,19 @@ export function useEventList(): EventList {
   const [chosenTagId, setTagId] = useState<string | null>(null);
   // The chosen tag can be deleted in Settings while this screen stays mounted.
   const tagId = tags.some(({ id }) => id === chosenTagId) ? chosenTagId : null;
-  // The typed character appears at once, and the rows follow.
-  const deferredQuery = useDeferredValue(query).trim();
+  // Not a deferred value: FlashList changes its layouts during render, which must be synchronous.
+  const trimmedQuery = query.trim();
 
   const occurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
   // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
-  const needsIndex = isSearchFocused || deferredQuery !== "";
+  const needsIndex = isSearchFocused || trimmedQuery !== "";
   const searchIndex = useMemo(
     () => (needsIndex ? buildSearchIndex(occurrences, tags) : []),
     [needsIndex, occurrences, tags],
   );
   const searchResults = useMemo(
-    () => (deferredQuery === "" ? occurrences : searchEvents(searchIndex, deferredQuery)),
-    [occurrences, searchIndex, deferredQuery],
+    () => (trimmedQuery === "" ? occurrences : searchEvents(searchIndex, trimmedQuery)),
+    [occurrences, searchIndex, trimmedQuery],
   );
   const matches = useMemo(
     () =>

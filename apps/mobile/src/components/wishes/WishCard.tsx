@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
-import { Children, type ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { NAME_PLACEHOLDER_PATTERN } from "@candleday/domain/text/namePlaceholder";
@@ -17,17 +17,19 @@ import { useShareText } from "./useShareText";
 
 /** Shows each name placeholder as a highlighted word. */
 function WishText({ text }: { text: string }): ReactElement {
-  const placeholder = (
-    <AppText variant="wish" color="accent" className="rounded-md bg-accentMuted">
-      {`\u202f${t("wishes:name")}\u202f`}
-    </AppText>
-  );
-  const parts = text
-    .split(NAME_PLACEHOLDER_PATTERN)
-    .flatMap((part, index) => (index === 0 ? [part] : [placeholder, part]));
+  const [firstPart, ...laterParts] = text.split(NAME_PLACEHOLDER_PATTERN);
   return (
     <AppText variant="wish" className="pr-2">
-      {Children.toArray(parts)}
+      {firstPart}
+      {laterParts.map((part, index) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: a part has no identity but its index.
+        <Fragment key={index}>
+          <AppText variant="wish" color="accent" className="rounded-md bg-accentMuted">
+            {`\u202f${t("wishes:name")}\u202f`}
+          </AppText>
+          {part}
+        </Fragment>
+      ))}
     </AppText>
   );
 }
