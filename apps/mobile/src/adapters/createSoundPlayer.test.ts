@@ -69,6 +69,13 @@ test("stop settles a preview that is still loading", async () => {
   await expect(playback).resolves.toBeUndefined();
 });
 
+test("playback waits until the file has loaded", async () => {
+  loadStatus = { isLoaded: false, error: null };
+  void createSoundPlayer().play("chime");
+  await vi.waitUntil(() => players.length === 1);
+  expect(getPlayingAssets()).toEqual([]);
+});
+
 test("stop releases the native player once", async () => {
   const soundPlayer = createSoundPlayer();
   await soundPlayer.play("chime");

@@ -12,10 +12,15 @@ export function createSoundPlayer(): SoundPlayer {
   function startPlayback(soundName: SoundName): Promise<void> {
     return new Promise((resolve, reject) => {
       const player = createAudioPlayer(SOUND_ASSETS[soundName]);
-      // `play()` does not throw for a bad file; the failure arrives as a status update.
+      // The library does not throw for a bad file; the result of loading arrives as a status.
       const subscription = player.addListener("playbackStatusUpdate", ({ error, isLoaded }) => {
-        if (error) reject(new Error(`Failed to load sound "${soundName}": ${error}`));
-        else if (isLoaded) resolve();
+        if (error) {
+          reject(new Error(`Failed to load sound "${soundName}": ${error}`));
+        } else if (isLoaded) {
+          subscription.remove();
+          player.play();
+          resolve();
+        }
       });
       stopPlayback = () => {
         subscription.remove();
@@ -24,7 +29,6 @@ export function createSoundPlayer(): SoundPlayer {
         // A released player sends no more updates, so a pending `play` would never settle.
         resolve();
       };
-      player.play();
     });
   }
 
