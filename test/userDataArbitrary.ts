@@ -24,6 +24,7 @@ const SYNTAX_FRAGMENTS = [
   ":::",
   "* ",
   "n/a",
+  '="a"',
 ];
 
 const fragment = fc.oneof(

@@ -129,9 +129,9 @@ function pauseInserts(page: Page): Promise<void> {
 }
 
 const CONTACTS_SCENES: Scene[] = [
-  createPendingContactsScene("asking", "requestPermission", "Asking for your contacts"),
+  createPendingContactsScene("asking", "requestPermission", "Opening your contacts"),
   createPendingContactsScene("loading", "readContacts", "Looking for birthdays"),
-  createContactsScene("denied", { permission: "denied" }, "can’t see your contacts"),
+  createContactsScene("denied", { permission: "denied" }, "No access to contacts"),
   createContactsScene("failed", { hasReadFailure: true }, "couldn’t be read"),
   createContactsScene("empty", { contacts: [] }, "No birthdays found"),
   createContactsScene("limited", { permission: "limited" }, "Share more"),
@@ -146,6 +146,12 @@ const CONTACTS_SCENES: Scene[] = [
   createContactsScene("no-matches", {}, "9 birthdays found", (page) =>
     fillField(page, "Search contacts", "xyz"),
   ),
+  createContactsScene("all-added", { permission: "limited" }, "Share more", async (page) => {
+    await clickControl(page, "Import 2 birthdays");
+    await waitForText(page, "2 added");
+    await openDataRow(page, "Import from contacts");
+    await waitForText(page, "Done");
+  }),
   createContactsScene("result", {}, "9 birthdays found", async (page) => {
     await clickControl(page, "Import 9 birthdays");
     await waitForText(page, "9 added");
@@ -173,7 +179,7 @@ const FILE_SCENES: Scene[] = [
     await clickControl(page, "Import 1,200 events");
     await waitForText(page, "Adding 500 of 1,200");
   }),
-  createFileScene("event-limit", buildLargeCsv(10_001), "holds up to 10,000 events"),
+  createFileScene("event-limit", buildLargeCsv(10_001), "holds up to 10,000"),
   createFileScene("empty", "", "This file is empty"),
   createFileScene("not-utf8", Buffer.from("Jörg", "latin1"), "isn’t UTF-8 text"),
   createFileScene("missing-header", "Ida,9 May", "header row is missing"),

@@ -160,6 +160,7 @@ test.each([
   ["This file isn’t UTF-8 text", Uint8Array.of(0x50, 0x4b, 0x03, 0x04, 0xc7)],
   ["The header row is missing", "Ida,birthday,9,5"],
   ["A quote isn’t closed in row 2", 'Name,Birthday\n"Ida,9 May'],
+  ["A second table starts in row 3", "Name,Birthday\nIda,9 May\nName,Anniversary\nOwen,4 August"],
   ["This file has too many rows", buildLargeCsv(20_001)],
   ["This file is too large", new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
 ])("an unusable file gets the message: %s", async (title, contents) => {
@@ -190,7 +191,7 @@ test("cancelling the picker stays in Settings", async () => {
 
 test("an import past the event limit is refused before it starts", async () => {
   await openPreview(buildLargeCsv(10_000), { events: [{}] });
-  expect(screen.getByText(/holds up to 10,000 events/)).toBeOnTheScreen();
+  expect(screen.getByText(/10,001 events, and Candleday holds up to 10,000/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Import \d/ })).toBeNull();
 });
 

@@ -21,6 +21,7 @@ describe("a row of the app's own format", () => {
     [`Ida,birthday,3,5,,${"x".repeat(31)}`, "tagNameTooLong", "x".repeat(31)],
     [`Ida,birthday,3,5,,,${"x".repeat(501)}`, "noteTooLong", ""],
     ["Ida,birthday,3,5,,,,,2|x", "offsetInvalid", "2|x"],
+    ["Ida,birthday,3,5,,,,,2|4|5", "offsetInvalid", "2|4|5"],
     ["Ida,birthday,3,5,,,,,0,25:00", "timeInvalid", "25:00"],
     [`Ida,birthday,3,5,,,,,,,${"x".repeat(121)}`, "notificationTextTooLong", ""],
   ])("is listed and not imported: case %#", (row, code, value) => {

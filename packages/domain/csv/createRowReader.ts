@@ -74,8 +74,8 @@ export function createRowReader(
       kind,
       note: readNote(row, rowDate.label),
     });
-    for (const issue of result.error?.issues ?? []) {
-      const code = issue.message as EventErrorCode;
+    const errorCodes = result.error?.issues.map((issue) => issue.message as EventErrorCode);
+    for (const code of new Set(errorCodes)) {
       row.errors.push({ code, value: getIssueValue(code, date, row) });
     }
     const isValid = result.success && row.errors.length === previousErrorCount;

@@ -67,6 +67,6 @@ export type RejectedCsv =
       status: "rejected";
       reason: "empty" | "notUtf8" | "missingHeader" | "tooLarge" | "tooManyRows";
     }
-  | { status: "rejected"; reason: "unclosedQuote"; rowNumber: number };
+  | { status: "rejected"; reason: "unclosedQuote" | "secondHeader"; rowNumber: number };
 
 export type CsvImportResult = ParsedCsv | AmbiguousCsv | RejectedCsv;

@@ -5,10 +5,15 @@ import type { CsvColumns } from "./mapColumns";
 /** Google Contacts joins the values of one cell with this. */
 export const GOOGLE_VALUE_SEPARATOR = ":::";
 
+/** Exports write ="07400" so that a spreadsheet keeps the value as text. */
+const TEXT_FORMULA = /^="([^"]*)"$/;
+
 /** A cell that is missing at the end of a row is empty. */
 export function getCellAt(cells: readonly string[], index: number): string {
   const cell = cells[index];
-  return cell ? unescapeFormula(cell.trim()) : "";
+  if (!cell) return "";
+  const text = cell.trim();
+  return TEXT_FORMULA.exec(text)?.[1]?.trim() ?? unescapeFormula(text);
 }
 
 /** Returns the first non-empty cell among the columns of `field`, or "". */

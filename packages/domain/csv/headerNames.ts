@@ -3,13 +3,13 @@ import { foldForSearch } from "../text/foldForSearch";
 /** Header names per field, separated by commas. When a file has several, the earliest wins. */
 const HEADER_NAMES = {
   title: "title, event title, event name, subject, summary, what",
-  name: `name, full name, display name, contact name, person, who, names, nom, nombre, nome, naam,
-    имя, фио`,
+  name: `name, full name, display name, contact name, person, who, names, couple,
+    nom, nombre, nome, naam, имя, фио`,
   firstName: "first name, given name, forename, first, vorname, prénom, voornaam",
   middleName: "middle name, additional name, middle, weitere vornamen, отчество",
   lastName: `last name, family name, surname, last, nachname, nom de famille, apellido, apellidos,
     cognome, sobrenome, achternaam, фамилия`,
-  nickname: "nickname",
+  nickname: "nickname, file as",
   organization: "organization name, organization 1 name, company",
   kind: "kind",
   occasion: "type, event type, occasion, event",
@@ -19,7 +19,8 @@ const HEADER_NAMES = {
     geboortedatum, день рождения, дата рождения`,
   anniversary: `anniversary, wedding anniversary, anniversary date, wedding date, wedding day,
     wedding, married, jahrestag, hochzeitstag`,
-  date: "date, event date, original date, start date, when, dates, datum, fecha, data, дата",
+  date: `date, event date, original date, start date, when, dates, day/month, month/day, datum,
+    fecha, data, дата`,
   day: "day, day of month, day of birth, dd, jour, día, giorno, dag, день",
   month: "month, birth month, month of birth, mm, monat, mois, mes, mese, maand, месяц",
   year: `year, birth year, year of birth, year born, yob, yyyy, jahr, geburtsjahr, année, año, anno,
@@ -65,4 +66,4 @@ export const GOOGLE_KEY_PATTERN = /^(GROUPMEMBERSHIP|ADDITIONALNAME|(PHONE|EMAIL
 
 /** Columns that, beside a first name, mark the export of an address book. */
 export const ADDRESS_BOOK_KEY_PATTERN =
-  /^(MIDDLENAME|GIVENNAME|LABELS|CATEGORIES|ANNIVERSARY|(MOBILE|HOME|BUSINESS)PHONE|WEITEREVORNAMEN)$/;
+  /^((MIDDLE|GIVEN)NAME|LABELS|CATEGORIES|ANNIVERSARY|EMAILADDRESS|(MOBILE|HOME|BUSINESS)PHONE|WEITEREVORNAMEN)$/;

@@ -22,6 +22,7 @@ describe("the header of a personal sheet", () => {
     ["Name,Birthday,Day,Month", "Mira Vale,1995-06-10,Saturday,June"],
     ["Name,Date,Birthday", "Mira Vale,2020-01-01,1995-06-10"],
     ["Name,Birthday,Type", "Mira Vale,1995-06-10,Colleague"],
+    ["Couple,Month/Day,Year", "Mira Vale,6/10,1995"],
     ["Event,Date", "Mira Vale,1995-06-10"],
     ["Event,Type,Date", "Mira Vale,Birthday,1995-06-10"],
     ["Description,When", "Mira Vale,1995-06-10"],

@@ -25,6 +25,7 @@ type IndexesByField = CsvColumns["indexesByField"];
 const NAME_FIELDS: CsvField[] = ["name", "firstName", "lastName"];
 const TITLE_FIELDS: CsvField[] = [...NAME_FIELDS, "title", "nickname"];
 const DATE_FIELDS: CsvField[] = ["birthday", "anniversary", "date"];
+const FALLBACK_TITLE_KEYS = ["EVENT", "DESCRIPTION", "OCCASION", "DETAILS"];
 
 const MAX_HEADER_NAME_LENGTH = 100;
 const DATA_CELL_PATTERN = /^\d{1,2}$|^\d+[./-]\d+[./-]\d+$/;
@@ -72,11 +73,14 @@ function resolveAmbiguousFields(indexesByField: IndexesByField, keys: string[]):
   // Beside a first or last name, "Title" is an honorific.
   if (hasAnyField(indexesByField, ["firstName", "lastName"])) indexesByField.delete("title");
   // Without a name, "Event" or "Description" says what the date is.
-  for (const field of ["occasion", "description"] as const) {
-    const isKindColumn = field === "occasion" && keys.includes("TYPE");
-    if (hasAnyField(indexesByField, TITLE_FIELDS)) break;
-    if (!isKindColumn) moveField(indexesByField, field, "title");
-    else if (keys.includes("EVENT")) indexesByField.set("title", [keys.indexOf("EVENT")]);
+  const titleIndex = FALLBACK_TITLE_KEYS.map((key) => keys.indexOf(key)).find(
+    (index) => index >= 0,
+  );
+  if (titleIndex !== undefined && !hasAnyField(indexesByField, TITLE_FIELDS)) {
+    for (const [field, indexes] of indexesByField) {
+      if (indexes.includes(titleIndex)) indexesByField.delete(field);
+    }
+    indexesByField.set("title", [titleIndex]);
   }
   moveField(indexesByField, "description", "note");
   // Beside a birthday, "Date" is another fact, such as the day that the row was added.

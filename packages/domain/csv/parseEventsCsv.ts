@@ -11,7 +11,7 @@ import type {
 } from "./csvImport";
 import { dependsOnOrder, detectDateOrders, listValidOrders } from "./dateOrder";
 import { listRowDates, type RowDate } from "./listRowDates";
-import type { CsvColumns } from "./mapColumns";
+import { type CsvColumns, mapColumns } from "./mapColumns";
 import type { UnorderedDate } from "./parseDateCell";
 import { type CsvRow, type CsvTable, readCsvTable } from "./readCsvTable";
 import { readRowTitle } from "./readRowTitle";
@@ -37,6 +37,12 @@ function createRowIssue<Code>(
 /** An unquoted delimiter inside a value moves every later cell to the wrong column. */
 function hasExtraCells({ cells }: CsvRow, columns: CsvColumns): boolean {
   return cells.slice(columns.headerNames.length).some((cell) => cell.trim() !== "");
+}
+
+/** The rows below another header would be read with the first table's columns. */
+function isSecondHeader({ cells, dates }: DatedRow): boolean {
+  const hasInvalidDate = dates.some(({ value }) => value.type === "invalid");
+  return hasInvalidDate && mapColumns(cells) !== null;
 }
 
 function listIgnoredColumnNames({ columns, rows }: CsvTable): string[] {
@@ -99,12 +105,17 @@ function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult
   const currentYear = options.today.year;
   const rows = table.rows.map((row) => ({
     ...row,
-    dates: hasExtraCells(row, columns) ? [] : listRowDates(row.cells, columns, currentYear),
+    dates: listRowDates(row.cells, columns, currentYear),
   }));
+  const secondHeader = rows.find(isSecondHeader);
+  if (secondHeader)
+    return { status: "rejected", reason: "secondHeader", rowNumber: secondHeader.rowNumber };
 
-  const unorderedDates = rows.flatMap(({ dates }) =>
-    dates.flatMap(({ text, value }) => (value.type === "unordered" ? { ...value, text } : [])),
-  );
+  const unorderedDates = rows
+    .filter((row) => !hasExtraCells(row, columns))
+    .flatMap(({ dates }) =>
+      dates.flatMap(({ text, value }) => (value.type === "unordered" ? { ...value, text } : [])),
+    );
   const detectedOrders = detectDateOrders(unorderedDates);
   const getFileOrder = (date: UnorderedDate): DateOrder | null =>
     detectedOrders.get(date.separator) ?? columns.declaredDateOrder;

@@ -19,12 +19,9 @@ export function parseYear(text: string, currentYear: number): number | null {
   return currentYear - ((currentYear - Number(twoDigits)) % 100);
 }
 
-/** Returns one entry per listed offset, which is null where it is not an integer. */
+/** Returns one entry per distinct offset, which is null where it is not an integer. */
 export function parseOffsets(text: string): (number | null)[] {
-  return text
-    .split(/[|,;\s]+/)
-    .filter(Boolean)
-    .map(parseInteger);
+  return [...new Set(text.match(/[^|,;\s]+/g)?.map(parseInteger))];
 }
 
 /** Returns "HH:mm" for "9:00", "6:30:00 PM", "6pm" or "0.375", or null. The range is unchecked. */

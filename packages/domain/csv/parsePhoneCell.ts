@@ -22,7 +22,8 @@ function isE164(text: string): boolean {
 
 /** Returns the E.164 form of a cell, or null when it is invalid or can mean two numbers. */
 export function parsePhoneCell(text: string, regionCode: string | null): string | null {
-  if (isE164(text)) return text;
+  const compactText = text.replace(/[ -]/g, "");
+  if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];
   if (!digits) return parsePhone(text, regionCode);
@@ -30,7 +31,7 @@ export function parsePhoneCell(text: string, regionCode: string | null): string 
   // A spreadsheet drops both a leading "+" and a leading "0".
   const national = parsePhone(digits, regionCode);
   if (national === `+${digits}`) return national;
-  const international = parsePhone(`+${digits}`, null);
+  const international = isE164(`+${digits}`) ? `+${digits}` : null;
   if (!national || !international) return national ?? international;
   const isNationalValid = isValidPhoneNumber(national);
   if (isNationalValid === isValidPhoneNumber(international)) return null;

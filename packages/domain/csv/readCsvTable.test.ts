@@ -19,6 +19,7 @@ describe("the layout of a CSV file", () => {
     ["a row of group names", "Name;Date;\nName;Day;Month\nVale, Mira;10;6\nIda;9;5"],
     ["a repeated header", "Name;Birthday\nVale, Mira;1995-06-10\nName;Birthday\nIda;9 May"],
     ["blank rows and columns", "Name;Birthday\nVale, Mira;1995-06-10;;\n;\n  \nIda;9 May;\n;;\n"],
+    ["text formulas", 'Name;Birthday\n="Vale, Mira";="1995-06-10"\nIda;9 May'],
     ["NUL padding", "Name;Birthday\nVale, Mira\0\0;1995-06-10\0\nIda;9 May"],
   ])("accepts %s", (_, text) => {
     expect(parseCsvText(text)).toMatchObject({
@@ -89,6 +90,12 @@ describe("an unusable CSV file", () => {
       reason: "unclosedQuote",
       rowNumber: 3,
     });
+  });
+
+  it("is rejected when a second table has other columns", () => {
+    const result = parseCsvText("Name,Day,Month\nIda,9,5\n\nName,Month,Day\nTomas,1,2");
+
+    expect(result).toEqual({ status: "rejected", reason: "secondHeader", rowNumber: 4 });
   });
 
   it("is rejected above the byte limit", () => {

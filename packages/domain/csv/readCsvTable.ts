@@ -30,9 +30,13 @@ const PARSE_CONFIG = { newline: "\n", fastMode: false } as const;
 /** papaparse recognizes a quoted cell only when the quote directly follows the delimiter. */
 function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string {
   if (!text.includes(`${delimiter} "`)) return text;
-  // Matching every quoted cell, padded or not, steps over the text inside it.
+  // Matching every quoted cell, padded or not, steps over the text inside it. The bound on escaped
+  // quotes keeps the regular expression within its stack.
   const boundary = `[${delimiter}\\n]`;
-  const quotedCell = new RegExp(`(^|${boundary}) *("[^"]*(?:""[^"]*)*")(?= *${boundary})`, "g");
+  const quotedCell = new RegExp(
+    `(^|${boundary}) *("[^"]*(?:""[^"]*){0,9999}")(?= *${boundary})`,
+    "g",
+  );
   return text.replace(quotedCell, "$1$2");
 }
 

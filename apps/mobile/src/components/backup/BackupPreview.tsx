@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { BackupContents } from "@candleday/domain/backup/backupFile";
-import { joinDetails, t } from "@candleday/i18n";
+import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import type { BackupSource } from "../../stores/restoreActions";
@@ -47,7 +47,7 @@ export function BackupPreview({ backup, source, sourceName }: BackupPreviewProps
     <ScrollScreen footer={footer}>
       <TransferHeading
         title={t("backup:restore.title")}
-        subtitle={joinDetails([sourceName, formatBackupTime(context, backup.exportedAt)])}
+        subtitle={`${sourceName}\n${formatBackupTime(context, backup.exportedAt)}`}
       />
       <StatCard stats={stats} />
       {hasModeChoice && (

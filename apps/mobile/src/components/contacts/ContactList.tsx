@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import UserLock from "lucide-react-native/icons/user-lock";
@@ -47,6 +48,7 @@ export function ContactList({
   isLimited,
   onWidenAccess,
 }: ContactListProps): ReactElement {
+  const navigation = useNavigation();
   const { addedIds, storedEventCount, progress, importBirthdays } = useContactsImport(birthdays);
   const { query, setQuery, items, selectedBirthdays, setSelected } = useContactSelection(
     birthdays,
@@ -103,7 +105,9 @@ export function ContactList({
       />
       <BottomBar>
         <ImportAction progress={progress} resultingEventCount={storedEventCount + selectedCount}>
-          {!isAllAdded && (
+          {isAllAdded ? (
+            <Button variant="secondary" label={t("done")} onPress={navigation.goBack} />
+          ) : (
             <Button
               label={t("contacts:import", { count: selectedCount })}
               disabled={selectedCount === 0}

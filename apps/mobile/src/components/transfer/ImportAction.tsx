@@ -48,5 +48,11 @@ export function ImportAction({
 }: ImportActionProps): ReactNode {
   if (progress) return <ProgressBar {...progress} />;
   if (resultingEventCount <= MAX_EVENT_COUNT) return children;
-  return <Banner icon={CircleAlert} tone="danger" message={t("eventLimit")} />;
+  return (
+    <Banner
+      icon={CircleAlert}
+      tone="danger"
+      message={t("backup:overLimit", { count: resultingEventCount })}
+    />
+  );
 }

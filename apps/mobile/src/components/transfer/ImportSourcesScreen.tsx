@@ -8,7 +8,9 @@ import type { ReactElement } from "react";
 import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
+import { useTheme } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
+import { IconTile } from "../common/IconTile";
 import { ListRow } from "../common/ListRow";
 import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
@@ -19,19 +21,20 @@ export function ImportSourcesScreen(): ReactElement {
   const navigation = useNavigation();
   const { backup } = useAppContext().services;
   const pickFile = useFilePicker();
+  const iconSize = useTheme().isStacked ? "small" : "medium";
   return (
     <ScrollScreen>
       <TransferHeading title={t("backup:sources.title")} subtitle={t("backup:sources.subtitle")} />
       <Section title={t("backup:sources.addSection")}>
         <Card>
           <ListRow
-            icon={BookUser}
+            leading={<IconTile icon={BookUser} size={iconSize} />}
             label={t("backup:sources.contacts")}
             description={t("backup:sources.contactsDescription")}
             onPress={() => navigation.navigate("ContactsImport")}
           />
           <ListRow
-            icon={FileSpreadsheet}
+            leading={<IconTile icon={FileSpreadsheet} size={iconSize} />}
             label={t("backup:sources.csv")}
             description={t("backup:sources.csvDescription")}
             onPress={pickFile}
@@ -42,14 +45,14 @@ export function ImportSourcesScreen(): ReactElement {
         <Card>
           {backup && (
             <ListRow
-              icon={CloudDownload}
+              leading={<IconTile icon={CloudDownload} size={iconSize} />}
               label={t("backup:sources.cloud")}
               description={t("backup:sources.cloudDescription")}
               onPress={() => navigation.navigate("Restore")}
             />
           )}
           <ListRow
-            icon={ArchiveRestore}
+            leading={<IconTile icon={ArchiveRestore} size={iconSize} />}
             label={t("backup:sources.backupFile")}
             description={t("backup:sources.backupFileDescription")}
             onPress={pickFile}
