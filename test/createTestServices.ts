@@ -1,12 +1,25 @@
+import type { EventDraft } from "@candleday/domain/event/event";
+import type { NotificationPermission, Services } from "@candleday/platform";
+
 import { createRuntime } from "../apps/mobile/src/runtime/createRuntime";
 import { addEvents } from "../apps/mobile/src/stores/eventActions";
 import { buildDraft } from "./buildEvent";
 import { createFakeClock } from "./fakes/createFakeClock";
 import { createFakeSoundPlayer } from "./fakes/createFakeSoundPlayer";
 import { createFakeStorage } from "./fakes/createFakeStorage";
-import { createFakes } from "./fakes/createFakes";
-import { createTestDatabase } from "./fakes/createTestDatabase";
+import { createFakes, type Fakes } from "./fakes/createFakes";
+import { createTestDatabase, type TestDatabase } from "./fakes/createTestDatabase";
 import { createTransferFakes } from "./fakes/createTransferFakes";
+
+type ServiceOptions = {
+  /** "YYYY-MM-DDTHH:mm" in `timeZone`. */
+  now?: string;
+  timeZone?: string;
+  permission?: NotificationPermission;
+  database?: TestDatabase;
+};
+
+type ContextOptions = ServiceOptions & { events?: Partial<EventDraft>[]; services?: Services };
 
 /** One simulated phone. A new runtime on the same services is a restart of the app. */
 export function createTestServices({
@@ -14,7 +27,7 @@ export function createTestServices({
   timeZone = "Europe/London",
   permission = "granted",
   database = createTestDatabase(),
-} = {}) {
+}: ServiceOptions = {}) {
   const clock = createFakeClock(() => 0, timeZone);
   clock.setLocalTime(now);
   const fakes = createFakes(clock);
@@ -31,7 +44,11 @@ export function createTestServices({
 }
 
 /** Starts the app without a UI, stores `events` (overrides for `buildDraft`) and syncs. */
-export async function createTestContext({ events = [], services, ...serviceOptions } = {}) {
+export async function createTestContext({
+  events = [],
+  services,
+  ...serviceOptions
+}: ContextOptions = {}) {
   const context = await createRuntime(services ?? createTestServices(serviceOptions)).loadContext();
   await addEvents(context, events.map(buildDraft));
   await context.requestSync();
@@ -39,7 +56,7 @@ export async function createTestContext({ events = [], services, ...serviceOptio
 }
 
 /** Returns the pending event reminders, soonest first, without the reschedule prompts. */
-export function listPendingReminders({ notifier }) {
+export function listPendingReminders({ notifier }: Pick<Fakes, "notifier">) {
   return notifier.store
     .getState()
     .pendingNotifications.filter(({ id }) => id.startsWith("reminder/"));

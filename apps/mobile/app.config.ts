@@ -59,9 +59,7 @@ const android: ExpoConfig["android"] = {
     monochromeImage: "./assets/icons/adaptive-monochrome.png",
     backgroundColor: LIGHT_COLORS.accentMuted,
   },
-  // Granted at install, without a prompt. Without it, Android 13+ delivers reminders late, and
-  // defers them further for an app that is rarely opened.
-  permissions: ["USE_EXACT_ALARM"],
+
   blockedPermissions: [
     "WRITE_CONTACTS",
     "READ_EXTERNAL_STORAGE",

@@ -151,7 +151,7 @@ describe("the Android project", () => {
     const permissions = manifest["uses-permission"]
       .filter(({ $ }) => $["tools:node"] !== "remove")
       .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
-    expect(permissions).toEqual(["INTERNET", "READ_CONTACTS", "USE_EXACT_ALARM", "VIBRATE"]);
+    expect(permissions).toEqual(["INTERNET", "READ_CONTACTS", "VIBRATE"]);
   });
 
   test("is left out of the system's cloud backup", async () => {

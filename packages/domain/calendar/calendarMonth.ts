@@ -2,7 +2,7 @@ import { type CalendarDate, getDaysInMonth, getWeekday } from "../date/calendarD
 
 export type CalendarMonth = Pick<CalendarDate, "year" | "month">;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** Numbers months consecutively, so that adding 1 gives the following month. */
 export function getMonthIndex({ year, month }: CalendarMonth): number {
