@@ -3,7 +3,13 @@ import { readFileSync } from "node:fs";
 import type { Page } from "playwright-core";
 
 import { clickControl, fillField, scrollScreen } from "../helpers/actions";
-import { importFile, openDataRow, waitForText } from "../helpers/transferActions";
+import {
+  importFile,
+  openDataRow,
+  pauseInserts,
+  pauseReading,
+  waitForText,
+} from "../helpers/transferActions";
 import type { Scene } from "./Scene";
 
 type StandIns = Window["preview"]["standIns"];
@@ -115,19 +121,6 @@ function createCloudScene(
   };
 }
 
-/** Makes the third insert of the next transaction hang, so that the progress stays on screen. */
-function pauseInserts(page: Page): Promise<void> {
-  return page.evaluate(async () => {
-    const { database } = await window.preview.store.getState().runtime.loadContext();
-    await database.runTransaction(async (sql) => {
-      const run = sql.run.bind(sql);
-      let runCount = 0;
-      sql.run = (...parameters) =>
-        ++runCount === 3 ? new Promise(() => undefined) : run(...parameters);
-    });
-  });
-}
-
 const CONTACTS_SCENES: Scene[] = [
   createPendingContactsScene("asking", "requestPermission", "Opening your contacts"),
   createPendingContactsScene("loading", "readContacts", "Looking for birthdays"),
@@ -166,6 +159,14 @@ const CONTACTS_SCENES: Scene[] = [
 ];
 
 const FILE_SCENES: Scene[] = [
+  {
+    name: "file-reading",
+    async navigate(page) {
+      await pauseReading(page);
+      await importFile(page, "family-dates.csv", FAMILY_CSV);
+      await waitForText(page, "Reading your file");
+    },
+  },
   createFileScene("preview", FAMILY_CSV, "Import preview"),
   createFileScene("preview-end", FAMILY_CSV, "Import preview", (page) => scrollScreen(page, 600)),
   createFileScene("date-order", AMBIGUOUS_CSV, "Which comes first"),
