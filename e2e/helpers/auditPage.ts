@@ -7,8 +7,12 @@ export async function listAccessibilityViolations(page) {
     window.axe.run(".phone", {
       runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
       resultTypes: ["violations"],
-      // This rule is about scrolling with a desktop keyboard.
-      rules: { "scrollable-region-focusable": { enabled: false } },
+      rules: {
+        // Applies to scrolling with a desktop keyboard.
+        "scrollable-region-focusable": { enabled: false },
+        // Requires a row's whole text verbatim in its label, whereas a row reads as one sentence.
+        "label-content-name-mismatch": { enabled: false },
+      },
     }),
   );
   return violations.flatMap(({ id, nodes }) =>

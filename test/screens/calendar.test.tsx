@@ -46,7 +46,7 @@ test("29 February is marked on the 28th in a common year", async () => {
 
 test("a row shows the age for the year on display", async () => {
   await openCalendar({ events: [{ day: 5, month: 12 }], now: "2027-01-10T08:00" });
-  await pressControl("Previous month");
+  await pressControl("Previous month, December");
   expect(screen.getByText("Sat 5 December · turned 31")).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test.each([
 
 test("Today returns to the current day", async () => {
   await openCalendar();
-  await pressControl("Next month");
+  await pressControl("Next month, April");
   await pressControl("Today");
   expect(getDay("Sunday 14 March, Today, no events")).toBeChecked();
 });

@@ -35,15 +35,17 @@ export function MonthCard({
   const monthIndex = getMonthIndex(selectedDate);
 
   function renderMonthButton(step: -1 | 1): ReactElement {
+    const { month } = getMonthAtIndex(monthIndex + step);
+    const labelKey = step === 1 ? "calendar:nextMonth" : "calendar:previousMonth";
     return (
       <Touchable
-        label={step === 1 ? t("calendar:nextMonth") : t("calendar:previousMonth")}
+        label={t(labelKey, { month: getMonthName(month) })}
         onPress={() => onChangeMonth(monthIndex + step)}
         className={`min-h-11 items-center gap-0.5 px-3 ${step === 1 ? "flex-row-reverse" : "flex-row"}`}
       >
         <Icon icon={step === 1 ? ChevronRight : ChevronLeft} color="accent" size={18} />
         <AppText variant="label" color="accent">
-          {getMonthName(getMonthAtIndex(monthIndex + step).month, isStacked ? "short" : "long")}
+          {getMonthName(month, isStacked ? "short" : "long")}
         </AppText>
       </Touchable>
     );
