@@ -59,6 +59,13 @@
   background-color: #ffffff !important;
 }
 
+/* A covered screen keeps its layout, as on a phone. With zero heights, a list mounts every row. */
+.phone [aria-hidden="true"][style*="display: none"] {
+  /* biome-ignore lint/complexity/noImportantStyles: overrides the navigator's inline style. */
+  display: flex !important;
+  visibility: hidden;
+}
+
 .time-picker {
   margin: 4px 0 14px;
   padding: 8px 14px;

@@ -108,9 +108,10 @@ describe("at phone size", () => {
     await expectVisible(page.getByRole("radio", { name: /^Harp/, checked: true }));
   });
 
-  test("fewer than 40 of 5,000 rows are mounted", async () => {
+  test("fewer than 40 of 5,000 rows are mounted, also beneath another screen", async () => {
     const { page } = phone;
     await phone.installApp({ sampleData: "large" });
+    await clickControl(page, "Add event");
     await waitUntilStable(page);
     expect(await page.getByLabel(/, (Today|in \d+ days?)/).count()).toBeLessThan(40);
   });
