@@ -5,7 +5,7 @@ export const NEAR_DAY_COUNT = 7;
 
 /** A header with a null `month` heads the events of the next 7 days. */
 export type EventListItem =
-  | { type: "card"; occurrence: EventOccurrence; isFirst: boolean; isOnlyCard: boolean }
+  | { type: "card"; occurrence: EventOccurrence; isNearest: boolean; isOnlyCard: boolean }
   | { type: "header"; month: { year: number; month: number } | null }
   | { type: "row"; occurrence: EventOccurrence; isFirst: boolean; isLast: boolean };
 
@@ -25,10 +25,10 @@ export function buildEventListItems(
     ({ event, daysLeft }) => daysLeft > 0 && event.id !== nearestEventId,
   );
   const cardCount = firstRowIndex === -1 ? occurrences.length : firstRowIndex;
-  const items: EventListItem[] = occurrences.slice(0, cardCount).map((occurrence, index) => ({
+  const items: EventListItem[] = occurrences.slice(0, cardCount).map((occurrence) => ({
     type: "card",
     occurrence,
-    isFirst: index === 0,
+    isNearest: occurrence.event.id === nearestEventId,
     isOnlyCard: cardCount === 1,
   }));
 

@@ -26,7 +26,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 type StackNavigatorProps = { initialRouteName: keyof StackParamList };
 
 export function StackNavigator({ initialRouteName }: StackNavigatorProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, textStyles } = useTheme();
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
@@ -37,7 +37,11 @@ export function StackNavigator({ initialRouteName }: StackNavigatorProps): React
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: colors.accent,
         headerTitleAlign: "center",
-        headerTitleStyle: { color: colors.foreground, fontWeight: "600" },
+        headerTitleStyle: {
+          color: colors.foreground,
+          fontSize: textStyles.header.fontSize,
+          fontWeight: "600",
+        },
       }}
     >
       <Stack.Group screenOptions={{ headerShown: false, title: t("appName") }}>

@@ -17,7 +17,6 @@ import { EventListScreen } from "../components/events/EventListScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { WishListScreen } from "../components/wishes/WishListScreen";
 import { useTheme } from "../theme/ThemeProvider";
-import { getTextStyle } from "../theme/typography";
 import type { TabParamList } from "./routes";
 import { useTabBarStyle } from "./useTabBarStyle";
 
@@ -34,7 +33,7 @@ function getTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOpti
 }
 
 export function TabNavigator(): ReactElement {
-  const { colors, fontMultiplier } = useTheme();
+  const { colors, textStyles } = useTheme();
   const tabBarStyle = useTabBarStyle();
   return (
     <Tab.Navigator
@@ -43,7 +42,7 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.mutedForeground,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: getTextStyle("tab", fontMultiplier),
+        tabBarLabelStyle: textStyles.tab,
         tabBarAllowFontScaling: false,
         tabBarStyle,
       }}

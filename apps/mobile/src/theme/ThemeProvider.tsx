@@ -1,24 +1,33 @@
 import { vars } from "nativewind";
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from "react";
-import { useColorScheme, useWindowDimensions, View } from "react-native";
+import {
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import type { FontScale } from "@candleday/domain/settings/settings";
 
 import {
   type Colors,
+  type ColorToken,
   DARK_AVATAR_TINTS,
   DARK_COLORS,
   LIGHT_AVATAR_TINTS,
   LIGHT_COLORS,
   type Tint,
 } from "./colors";
-import { FONT_MULTIPLIERS } from "./typography";
+import { FONT_MULTIPLIERS, scaleTextStyles, type TextStyles } from "./typography";
 
 type Theme = {
   isDark: boolean;
   colors: Colors;
   avatarTints: Tint[];
   fontMultiplier: number;
+  textStyles: TextStyles;
+  textColorStyles: Record<ColorToken, TextStyle>;
   /** The window width divided by the app's and the system's text scale. */
   scaledWidth: number;
   /** True when the text is so large for the screen that a row's parts must stack. */
@@ -41,7 +50,20 @@ export function ThemeProvider({ fontScale, children }: ThemeProviderProps): Reac
   const theme = useMemo(() => {
     const avatarTints = isDark ? DARK_AVATAR_TINTS : LIGHT_AVATAR_TINTS;
     const isStacked = scaledWidth < MIN_UNSTACKED_WIDTH;
-    return { isDark, colors, avatarTints, fontMultiplier, scaledWidth, isStacked };
+    const colorEntries = Object.entries(colors).map(([token, color]) => [token, { color }]);
+    // Created once here, so that no text computes a style while it renders.
+    const textStyles = StyleSheet.create(scaleTextStyles(fontMultiplier));
+    const textColorStyles = StyleSheet.create(Object.fromEntries(colorEntries));
+    return {
+      isDark,
+      colors,
+      avatarTints,
+      fontMultiplier,
+      textStyles,
+      textColorStyles,
+      scaledWidth,
+      isStacked,
+    };
   }, [isDark, colors, fontMultiplier, scaledWidth]);
   const colorVariables = useMemo(() => vars(colors), [colors]);
 

@@ -27,12 +27,24 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+export type TextStyles = Record<TextVariant, TextStyle>;
+
 /** The only place where the font scale applies. The system's text size multiplies on top. */
-export function getTextStyle(variant: TextVariant, fontMultiplier: number): TextStyle {
-  const style = TEXT_VARIANTS[variant];
-  return {
-    ...style,
-    fontSize: style.fontSize * fontMultiplier,
-    lineHeight: style.lineHeight * fontMultiplier,
-  };
+export function scaleTextStyles(fontMultiplier: number): TextStyles {
+  const entries = Object.entries(TEXT_VARIANTS).map(([variant, style]) => [
+    variant,
+    {
+      ...style,
+      fontSize: style.fontSize * fontMultiplier,
+      lineHeight: style.lineHeight * fontMultiplier,
+    },
+  ]);
+  return Object.fromEntries(entries);
+}
+
+const LONG_TITLE_LENGTH = 30;
+
+/** A long title takes a smaller variant, so that it does not fill the screen. */
+export function isLongTitle(title: string): boolean {
+  return title.length > LONG_TITLE_LENGTH;
 }

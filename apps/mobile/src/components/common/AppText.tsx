@@ -3,7 +3,7 @@ import { Text, type TextProps } from "react-native";
 
 import type { ColorToken } from "../../theme/colors";
 import { useTheme } from "../../theme/ThemeProvider";
-import { getTextStyle, type TextVariant } from "../../theme/typography";
+import type { TextVariant } from "../../theme/typography";
 
 type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorToken };
 
@@ -13,11 +13,6 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const { colors, fontMultiplier } = useTheme();
-  return (
-    <Text
-      {...props}
-      style={[getTextStyle(variant, fontMultiplier), { color: colors[color] }, style]}
-    />
-  );
+  const { textStyles, textColorStyles } = useTheme();
+  return <Text {...props} style={[textStyles[variant], textColorStyles[color], style]} />;
 }

@@ -2,14 +2,13 @@ import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useTheme } from "../../theme/ThemeProvider";
-import { getTextStyle } from "../../theme/typography";
 
 export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
 /** An unstyled input with the app's font scale and colours. */
 export function AppTextInput({ label, style, ...props }: AppTextInputProps): ReactElement {
-  const { colors, fontMultiplier } = useTheme();
-  const { fontSize, lineHeight } = getTextStyle("body", fontMultiplier);
+  const { colors, textStyles } = useTheme();
+  const { fontSize, lineHeight } = textStyles.body;
   return (
     <TextInput
       aria-label={label}

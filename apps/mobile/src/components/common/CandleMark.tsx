@@ -6,7 +6,7 @@ import { LIGHT_CANDLE, listCandleLayers } from "../../theme/candle";
 import { LIGHT_COLORS } from "../../theme/colors";
 
 /** The brand mark, which has the same colours in both colour schemes. */
-export function CandleMark({ size = 132 }: { size?: number }): ReactElement {
+export function CandleMark({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useTheme } from "../../theme/ThemeProvider";
 import { AppText } from "./AppText";
 import { CandleMark } from "./CandleMark";
 import { IconTile } from "./IconTile";
@@ -25,14 +26,19 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isStacked } = useTheme();
   return (
     <ScrollView
       className="flex-1"
-      contentContainerClassName="grow items-center justify-center gap-5 px-8 py-6"
+      contentContainerClassName={`grow items-center justify-center ${isStacked ? "gap-3 p-4" : "gap-5 px-8 py-6"}`}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
     >
-      {icon ? <IconTile icon={icon} tone={tone} size="large" /> : <CandleMark />}
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size="large" />
+      ) : (
+        <CandleMark size={isStacked ? 96 : 132} />
+      )}
       <View className="w-full max-w-80 gap-2">
         <AppText role="heading" variant="cardTitle" className="text-center">
           {title}

@@ -10,6 +10,7 @@ import { formatDate, joinDetails, t } from "@candleday/i18n";
 
 import { useToday } from "../../runtime/useAppContext";
 import { formatReminderText } from "../../sync/formatReminderText";
+import { isLongTitle } from "../../theme/typography";
 import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
@@ -44,7 +45,11 @@ export function EventDetails({ event, onSendGreeting, onDelete }: EventDetailsPr
     <ScrollScreen>
       <View className="items-center gap-1">
         <Avatar event={event} size={84} />
-        <AppText role="heading" variant="countLarge" className="mt-2 w-full text-center">
+        <AppText
+          role="heading"
+          variant={isLongTitle(event.title) ? "count" : "countLarge"}
+          className="mt-2 w-full text-center"
+        >
           {event.title}
         </AppText>
         <AppText color="mutedForeground" className="text-center">

@@ -28,10 +28,13 @@ export function useScrollToField(): FieldScroller {
       },
     scrollToFirstField(fields) {
       Keyboard.dismiss();
-      const offset = Math.min(...fields.map((field) => offsetsRef.current.get(field) ?? 0));
-      scrollRef.current?.scrollTo({
-        y: Math.max(0, offset - TOP_MARGIN),
-        animated: !isMotionReduced,
+      // The error messages change the layout, so the scroll waits for their frame.
+      requestAnimationFrame(() => {
+        const offset = Math.min(...fields.map((field) => offsetsRef.current.get(field) ?? 0));
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, offset - TOP_MARGIN),
+          animated: !isMotionReduced,
+        });
       });
     },
   };

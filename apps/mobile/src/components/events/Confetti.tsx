@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   type SharedValue,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withTiming,
@@ -42,14 +43,16 @@ function Particle({ index, progress }: ParticleProps): ReactElement {
   );
 }
 
-/** One burst from the centre of its parent. With Reduce Motion on, it stays invisible. */
-export function Confetti(): ReactElement {
+/** One burst from the centre of its parent. */
+export function Confetti(): ReactElement | null {
+  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
       withDelay(300, withTiming(1, { duration: 1100, easing: Easing.out(Easing.quad) })),
     );
   }, [progress]);
+  if (isMotionReduced) return null;
   const indexes = Array.from({ length: PARTICLE_COUNT }, (_, index) => index);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">

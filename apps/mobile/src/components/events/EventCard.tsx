@@ -14,21 +14,20 @@ import {
 } from "@candleday/i18n";
 
 import { useTheme } from "../../theme/ThemeProvider";
+import { isLongTitle } from "../../theme/typography";
 import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
-import { TagBadge } from "../common/TagBadge";
 import { Touchable } from "../common/Touchable";
 import { Confetti } from "./Confetti";
 import { Countdown } from "./Countdown";
 import { getOccurrenceControlProps, type OccurrenceProps } from "./getOccurrenceControlProps";
 import { SelectionMark } from "./SelectionMark";
+import { TagBadges } from "./TagBadges";
 import { TodayGradient } from "./TodayGradient";
 import { useEventTags } from "./useEventTags";
-
-const MAX_LARGE_TITLE_LENGTH = 30;
 
 type CardTextProps = { occurrence: EventOccurrence; tags: Tag[]; isCompact: boolean };
 
@@ -46,10 +45,7 @@ function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement 
       <AppText variant="secondaryStrong" color={isToday ? "onToday" : "mutedForeground"}>
         {joinDetails(caption)}
       </AppText>
-      <AppText
-        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? "wish" : largeTitleVariant}
-        color={color}
-      >
+      <AppText variant={isLongTitle(event.title) ? "wish" : largeTitleVariant} color={color}>
         {event.title}
       </AppText>
       <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
@@ -58,9 +54,7 @@ function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement 
             {ageText}
           </AppText>
         )}
-        {tags.map((tag) => (
-          <TagBadge key={tag.id} tag={tag} surface={isToday ? "today" : "card"} />
-        ))}
+        <TagBadges tags={tags} surface={isToday ? "today" : "card"} />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { memo, type ReactElement, type RefObject, useCallback } from "react";
+import { type ReactElement, type RefObject, useCallback } from "react";
 
 import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
 
@@ -8,6 +8,8 @@ import { LIST_PROPS } from "../common/listProps";
 import { EventListBanners } from "./EventListBanners";
 import { OccurrenceItem, SectionHeaderItem } from "./EventListItems";
 import type { SelectionStore } from "./selectionStore";
+
+const DRAW_DISTANCE = 250;
 
 function getItemKey(item: EventListItem): string {
   if (item.type !== "header") return item.occurrence.event.id;
@@ -20,12 +22,13 @@ function getItemType(item: EventListItem): string {
 
 type EventListProps = {
   items: EventListItem[];
+  isTyping: boolean;
   selectionStore: SelectionStore;
   listRef: RefObject<FlashListRef<EventListItem> | null>;
 };
 
-// Memoized, so that focusing the search field does not re-render the list.
-export const EventList = memo(function EventList({
+export function EventList({
+  isTyping,
   items,
   selectionStore,
   listRef,
@@ -36,7 +39,7 @@ export const EventList = memo(function EventList({
       item.type === "header" ? (
         <SectionHeaderItem month={item.month} />
       ) : (
-        <OccurrenceItem item={item} selectionStore={selectionStore} />
+        <OccurrenceItem {...item} selectionStore={selectionStore} />
       ),
     [selectionStore],
   );
@@ -44,6 +47,8 @@ export const EventList = memo(function EventList({
     <FlashList
       {...LIST_PROPS}
       ref={listRef}
+      // While typing, only visible rows are rendered. Dragging the list dismisses the keyboard.
+      drawDistance={isTyping ? 0 : DRAW_DISTANCE}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
@@ -51,4 +56,4 @@ export const EventList = memo(function EventList({
       ListHeaderComponent={EventListBanners}
     />
   );
-});
+}

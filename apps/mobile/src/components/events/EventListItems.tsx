@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -29,13 +29,15 @@ export function SectionHeaderItem({ month }: { month: CalendarMonth | null }): R
   );
 }
 
-type OccurrenceItemProps = {
-  item: Exclude<EventListItem, { type: "header" }>;
+type OccurrenceItemProps = Exclude<EventListItem, { type: "header" }> & {
   selectionStore: SelectionStore;
 };
 
-/** Connects a card or row to navigation and to multi-select. */
-export function OccurrenceItem({ item, selectionStore }: OccurrenceItemProps): ReactElement {
+/** Connects a card or row to navigation and multi-select. Memoized for rows that stay in view. */
+export const OccurrenceItem = memo(function OccurrenceItem({
+  selectionStore,
+  ...item
+}: OccurrenceItemProps): ReactElement {
   const navigation = useNavigation();
   const { device } = useAppContext().services;
   const { occurrence } = item;
@@ -69,9 +71,9 @@ export function OccurrenceItem({ item, selectionStore }: OccurrenceItemProps): R
       <EventCard
         {...occurrenceProps}
         isCompact={!item.isOnlyCard}
-        hasConfetti={item.isFirst}
+        hasConfetti={item.isNearest}
         onSendGreeting={() => navigation.navigate("GreetingComposer", { eventId })}
       />
     </View>
   );
-}
+});

@@ -46,7 +46,12 @@ export function EventListScreen(): ReactElement {
       {hasEvents ? <EventFilterBar filter={filter} /> : <NoEventsState />}
       {hasEvents && items.length === 0 && <NoMatchesState filter={filter} />}
       {items.length > 0 && (
-        <EventList items={items} selectionStore={selectionStore} listRef={listRef} />
+        <EventList
+          items={items}
+          isTyping={filter.isSearchFocused}
+          selectionStore={selectionStore}
+          listRef={listRef}
+        />
       )}
       {isSelecting && <SelectionFooter selectionStore={selectionStore} onDeleted={exitSelection} />}
     </TabScreen>

@@ -6,11 +6,11 @@ import { formatAge, formatWeekdayAndDate, joinDetails } from "@candleday/i18n";
 import { useTheme } from "../../theme/ThemeProvider";
 import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
-import { TagBadge } from "../common/TagBadge";
 import { Touchable } from "../common/Touchable";
 import { Countdown } from "./Countdown";
 import { getOccurrenceControlProps, type OccurrenceProps } from "./getOccurrenceControlProps";
 import { SelectionMark } from "./SelectionMark";
+import { TagBadges } from "./TagBadges";
 import { useEventTags } from "./useEventTags";
 
 export function EventRow(props: OccurrenceProps): ReactElement {
@@ -33,9 +33,7 @@ export function EventRow(props: OccurrenceProps): ReactElement {
         {isStacked && <Countdown daysLeft={daysLeft} />}
         {tags.length > 0 && (
           <View className="mt-1 flex-row flex-wrap gap-1">
-            {tags.map((tag) => (
-              <TagBadge key={tag.id} tag={tag} surface="card" />
-            ))}
+            <TagBadges tags={tags} surface="card" />
           </View>
         )}
       </View>

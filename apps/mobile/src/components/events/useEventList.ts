@@ -15,6 +15,7 @@ import { useAppData, useToday } from "../../runtime/useAppContext";
 export type EventFilter = {
   query: string;
   tagId: string | null;
+  isSearchFocused: boolean;
   setQuery: (query: string) => void;
   setTagId: (tagId: string | null) => void;
   setIsSearchFocused: (isFocused: boolean) => void;
@@ -65,7 +66,7 @@ export function useEventList(): EventList {
   );
 
   return {
-    filter: { query, tagId, setQuery, setTagId, setIsSearchFocused },
+    filter: { query, tagId, isSearchFocused, setQuery, setTagId, setIsSearchFocused },
     hasEvents: events.length > 0,
     matches,
     items,

@@ -7,6 +7,7 @@ import { ScrollView, View } from "react-native";
 
 import { t } from "@candleday/i18n";
 
+import { useTheme } from "../../theme/ThemeProvider";
 import { AppText } from "../common/AppText";
 import { BottomBar } from "../common/BottomBar";
 import { Button } from "../common/Button";
@@ -22,13 +23,14 @@ const FEATURES = [
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
+  const { isStacked } = useTheme();
   const finishOnboarding = useOnboarding();
   return (
     <TabScreen>
       <ScrollView contentContainerClassName="grow">
         <View className="grow justify-center gap-8 px-7 py-6">
           <View className="items-center gap-1.5">
-            <CandleMark size={156} />
+            <CandleMark size={isStacked ? 96 : 156} />
             <AppText role="heading" variant="screenTitle" className="mt-4">
               {t("appName")}
             </AppText>

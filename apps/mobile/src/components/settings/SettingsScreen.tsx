@@ -7,7 +7,6 @@ import { ScrollView } from "react-native";
 
 import { t } from "@candleday/i18n";
 
-import { useAppData } from "../../runtime/useAppContext";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
@@ -19,7 +18,7 @@ import { useSendFeedback } from "./useSendFeedback";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const tagCount = useAppData((data) => data.tags.length);
+
   const sendFeedback = useSendFeedback();
   return (
     <TabScreen>
@@ -33,7 +32,6 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon={Tags}
               label={t("tags:title")}
-              value={tagCount > 0 ? String(tagCount) : null}
               onPress={() => navigation.navigate("Tags")}
             />
             <ListRow icon={Mail} label={t("settings:feedback.label")} onPress={sendFeedback} />
