@@ -46,14 +46,14 @@
 .phone [data-testid="header-button"] {
   margin-inline: 8px;
 }
-.phone div:has(> input[role="switch"]) {
+.phone [data-testid="switch"] {
   scale: 1.25;
   transform-origin: right;
 }
-.phone div:has(> input[role="switch"]) > :first-child {
+.phone [data-testid="switch"] > :first-child {
   height: 100%;
 }
-.phone div:has(+ input[role="switch"]) {
+.phone [data-testid="switch"] > :nth-child(2) {
   scale: 0.82;
   /* biome-ignore lint/complexity/noImportantStyles: overrides an inline default colour. */
   background-color: #ffffff !important;

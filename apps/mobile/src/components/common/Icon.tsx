@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ColorToken } from "../../theme/colors";
@@ -7,12 +7,16 @@ import { useTheme } from "../../theme/ThemeProvider";
 
 type IconProps = { icon: LucideIcon; color?: ColorToken; size?: number };
 
-/** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = "foreground", size = 20 }: IconProps): ReactElement {
+/** Decorative: the text beside it carries the meaning. Memoized, since SVG is slow to render. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = "foreground",
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Tag } from "@candleday/domain/tag/tag";
@@ -16,7 +16,7 @@ const STYLES = {
 
 type TagBadgeProps = { tag: Tag; surface: keyof typeof STYLES };
 
-export function TagBadge({ tag, surface }: TagBadgeProps): ReactElement {
+export const TagBadge = memo(function TagBadge({ tag, surface }: TagBadgeProps): ReactElement {
   const { className, color } = STYLES[surface];
   return (
     <View className={`max-w-full flex-row items-center gap-1.5 rounded-card ${className}`}>
@@ -30,4 +30,4 @@ export function TagBadge({ tag, surface }: TagBadgeProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});

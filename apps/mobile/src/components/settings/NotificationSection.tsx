@@ -44,6 +44,7 @@ export function NotificationSection(): ReactElement {
           label={t("settings:reminders")}
           trailing={
             <Switch
+              testID="switch"
               aria-label={t("settings:reminders")}
               value={settings.notificationsEnabled}
               onValueChange={(notificationsEnabled) => changeSettings({ notificationsEnabled })}
