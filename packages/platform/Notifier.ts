@@ -23,7 +23,8 @@ export interface Notifier {
   cancelAll(): Promise<void>;
   /** Returns the ids of the pending notifications. */
   pending(): Promise<string[]>;
-  getPermission(): Promise<NotificationPermission>;
+  /** Also "denied" when the user has blocked the Android channel of `sound`. */
+  getPermission(sound: SoundName): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Reports each tap once, starting with the one that launched the app. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { listPendingReminders } from "../createTestServices";
 import {
@@ -35,6 +36,21 @@ describe("notifications", () => {
     await switchReminders(false);
     await switchReminders(true);
     expect(listPendingReminders(app)).toHaveLength(2);
+  });
+
+  test("the switch returns to its stored value after a failed write", async () => {
+    const app = await openSettings();
+    app.database.injectFailure((statement) => statement.startsWith("REPLACE"));
+    await switchReminders(false);
+    expect(screen.getByRole("switch", { name: "Reminders" })).toBeChecked();
+  });
+
+  test("on Android, a row leads to the setting that stops app hibernation", async () => {
+    const app = await renderApp();
+    jest.replaceProperty(Platform, "OS", "android");
+    await openTab("Settings");
+    await pressControl(/^Keep reminders coming/);
+    expect(app.device.store.getState().openSettingsCount).toBe(1);
   });
 
   test("the last day with all reminders set is shown", async () => {

@@ -68,11 +68,18 @@ export function createRowReader(
     const date = readDate(row, rowDate);
     if (!date) return null;
     const kind = rowDate.kind ?? readKind(row);
+    // A plain literal: validating an object built by spreading takes half as long again.
     const result = schema.safeParse({
-      ...fields,
-      ...date,
+      title: fields.title,
       kind,
+      day: date.day,
+      month: date.month,
+      year: date.year,
       note: readNote(row, rowDate.label),
+      phone: fields.phone,
+      reminderOffsets: fields.reminderOffsets,
+      reminderTime: fields.reminderTime,
+      customNotificationText: fields.customNotificationText,
     });
     const errorCodes = result.error?.issues.map((issue) => issue.message as EventErrorCode);
     for (const code of new Set(errorCodes)) {

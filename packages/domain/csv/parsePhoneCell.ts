@@ -22,7 +22,7 @@ function isE164(text: string): boolean {
 
 /** Returns the E.164 form of a cell, or null when it is invalid or can mean two numbers. */
 export function parsePhoneCell(text: string, regionCode: string | null): string | null {
-  const compactText = text.replace(/[ -]/g, "");
+  const compactText = text.replace(/[ ()-]/g, "");
   if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];

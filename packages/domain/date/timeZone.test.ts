@@ -36,3 +36,8 @@ test("an existing wall-clock time survives a round trip", () => {
     }),
   );
 });
+
+test("a fixed-offset zone id uses the device's default zone", () => {
+  const date = new Date("2027-03-14T12:00Z");
+  expect(getLocalDateTime(date.getTime(), "GMT+08:00").hour).toBe(date.getHours());
+});

@@ -46,18 +46,14 @@ function createIntegerSchema(min: number, max: number, code: EventErrorCode): z.
   return z.int(code).min(min, code).max(max, code);
 }
 
-const dayAndMonthSchema = z.object({
-  day: createIntegerSchema(1, 31, "dayOutOfRange"),
-  month: createIntegerSchema(1, 12, "monthOutOfRange"),
-});
-
 /** The one definition of a valid event, shared by the editor and every import. */
 export function createEventFieldsSchema(currentYear: number): z.ZodType<EventFields> {
   return z
     .object({
       title: createTextSchema(MAX_TITLE_LENGTH, "titleTooLong").min(1, "titleMissing"),
       kind: z.enum(EVENT_KINDS, "kindInvalid"),
-      ...dayAndMonthSchema.shape,
+      day: createIntegerSchema(1, 31, "dayOutOfRange"),
+      month: createIntegerSchema(1, 12, "monthOutOfRange"),
       year: createIntegerSchema(MIN_YEAR, currentYear, "yearOutOfRange").nullable(),
       note: createTextSchema(MAX_NOTE_LENGTH, "noteTooLong"),
       phone: z
@@ -76,7 +72,8 @@ export function createEventFieldsSchema(currentYear: number): z.ZodType<EventFie
     .refine(({ day, month }) => isExistingDate(day, month), {
       error: "dateDoesNotExist",
       path: ["day"],
-      // Runs even when another field is invalid, so that all errors are reported at once.
-      when: ({ value }) => dayAndMonthSchema.safeParse(value).success,
+      // Needs only an object with a valid day and month, so all errors are reported at once.
+      when: ({ issues }) =>
+        !issues.some(({ path }) => !path?.length || path[0] === "day" || path[0] === "month"),
     });
 }

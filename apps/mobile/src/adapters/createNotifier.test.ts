@@ -8,11 +8,12 @@ import { createNotifier } from "./createNotifier";
 
 vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
 vi.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { CALENDAR: "calendar", DATE: "date" },
   cancelAllScheduledNotificationsAsync: vi.fn(),
   cancelScheduledNotificationAsync: vi.fn(),
   getAllScheduledNotificationsAsync: vi.fn(),
+  getNotificationChannelAsync: vi.fn(),
   getPermissionsAsync: vi.fn(),
   requestPermissionsAsync: vi.fn(),
   scheduleNotificationAsync: vi.fn(),
@@ -171,4 +172,14 @@ test.each([
   ["android", true],
 ])("requiresRescheduleOnLaunch on %s is %s", (os, expected) => {
   expect(setUpNotifier({ os }).requiresRescheduleOnLaunch).toBe(expected);
+});
+
+test.each([
+  ["chime", "denied"],
+  ["harp", "granted"],
+])("with the chime channel blocked, permission for %s is %s", async (sound, expected) => {
+  Notifications.getNotificationChannelAsync.mockImplementation(async (id) =>
+    id === "reminders_chime" ? { importance: 2 } : null,
+  );
+  expect(await setUpNotifier({ os: "android" }).getPermission(sound)).toBe(expected);
 });

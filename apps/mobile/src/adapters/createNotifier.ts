@@ -24,12 +24,16 @@ function toPermission({
   return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
-async function getPermission(): Promise<NotificationPermission> {
+async function getAppPermission(): Promise<NotificationPermission> {
   return toPermission(await Notifications.getPermissionsAsync());
 }
 
 function getSoundFileName(soundName: SoundName): string {
   return `${soundName}.wav`;
+}
+
+function getChannelId(soundName: SoundName): string {
+  return `reminders_${soundName}`;
 }
 
 /** An Android channel's sound is immutable, so each sound has a channel of its own. */
@@ -68,8 +72,8 @@ export function createNotifier(clock: Clock): Notifier {
   return {
     requiresRescheduleOnLaunch: isAndroid,
     async schedule(id, fireAt, title, body, sound, options) {
-      if ((await getPermission()) !== "granted") return;
-      const channelId = `reminders_${sound}`;
+      if ((await getAppPermission()) !== "granted") return;
+      const channelId = getChannelId(sound);
       if (isAndroid) await registerChannel(channelId, sound);
       if (options?.hasGreetingAction) await registerGreetingCategory();
       const trigger = createNotificationTrigger(fireAt, channelId, clock);
@@ -93,7 +97,14 @@ export function createNotifier(clock: Clock): Notifier {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
-    getPermission,
+    async getPermission(sound) {
+      const channel = isAndroid
+        ? await Notifications.getNotificationChannelAsync(getChannelId(sound))
+        : null;
+      return channel?.importance === Notifications.AndroidImportance.NONE
+        ? "denied"
+        : getAppPermission();
+    },
     async requestPermission() {
       const status = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },

@@ -23,3 +23,10 @@ test("a failed write does not count as a backup", async () => {
   expect(await exportToCloud(context, backup, vi.fn())).toEqual(failure);
   expect(context.dataStore.getState().settings.lastBackupAt).toBeNull();
 });
+
+test("an empty phone writes no backup, since iCloud may not have listed the old one yet", async () => {
+  const context = await createTestContext();
+  const { backup } = context.services;
+  expect(await exportToCloud(context, backup, async () => true)).toEqual({ status: "empty" });
+  expect(await backup.container.readFile()).toBeNull();
+});

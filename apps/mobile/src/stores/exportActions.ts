@@ -15,8 +15,13 @@ export type ExportFormat = "csv" | "backup";
 
 type CloudExportResult =
   | { status: "written"; eventCount: number }
-  | { status: "cancelled" }
+  | { status: "cancelled" | "empty" }
   | { status: "failed"; reason: BackupFailure };
+
+function isExportEmpty({ dataStore }: AppContext, format: ExportFormat): boolean {
+  const { events, tags, wishes } = dataStore.getState();
+  return events.length + (format === "backup" ? tags.length + wishes.length : 0) === 0;
+}
 
 function createExportFile(context: AppContext, format: ExportFormat): SharedFile {
   const data = context.dataStore.getState();
@@ -33,7 +38,8 @@ function createExportFile(context: AppContext, format: ExportFormat): SharedFile
 export async function shareExportFile(
   context: AppContext,
   format: ExportFormat,
-): Promise<"shared" | "tooLarge"> {
+): Promise<"shared" | "empty" | "tooLarge"> {
+  if (isExportEmpty(context, format)) return "empty";
   const file = createExportFile(context, format);
   if (new TextEncoder().encode(file.text).length > MAX_FILE_BYTE_COUNT) return "tooLarge";
   await context.services.files.shareFile(file);
@@ -66,6 +72,8 @@ export async function exportToCloud(
     (existing.reason === "unavailable" || existing.reason === "offline");
   if (isUnreachable) return existing;
   const risk = getExportRisk(context, existing);
+  // On a new phone, "not found" can mean that iCloud has not listed the backup yet.
+  if (!risk && isExportEmpty(context, "backup")) return { status: "empty" };
   if (risk && !(await confirmOverwrite(risk))) return { status: "cancelled" };
 
   const data = context.dataStore.getState();

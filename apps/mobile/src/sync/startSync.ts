@@ -12,7 +12,9 @@ export function startSync(context: SyncContext): AppContext["requestSync"] {
   async function runSync(): Promise<boolean> {
     queuedSync = null;
     const areRemindersSynced = await syncReminders(context, !hasSyncedReminders);
-    hasSyncedReminders ||= areRemindersSynced;
+    // Without permission nothing was scheduled, so the first full sync is still to come.
+    hasSyncedReminders ||=
+      areRemindersSynced && context.reminderStore.getState().permission === "granted";
     const isWidgetSynced = syncWidget(context);
     return areRemindersSynced && isWidgetSynced;
   }

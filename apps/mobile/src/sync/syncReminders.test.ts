@@ -135,6 +135,18 @@ describe("Android alarms", () => {
     expect(listPendingReminders(context.services)).toHaveLength(60);
   });
 
+  test("a cold start without permission adds every request once it is granted", async () => {
+    const { services } = await createTestContext({ events: [{}] });
+    const notifier = { ...services.notifier, requiresRescheduleOnLaunch: true, schedule: vi.fn() };
+    notifier.store.setState({ permission: "denied" });
+    const context = await createRuntime({ ...services, notifier }).loadContext();
+    await context.requestSync();
+    notifier.schedule.mockClear();
+    notifier.store.setState({ permission: "granted" });
+    await context.requestSync();
+    expect(notifier.schedule.mock.calls.map(([id]) => id)).toEqual(await notifier.pending());
+  });
+
   test("a cold start adds every request again, once", async () => {
     const { services } = await createTestContext({ events: [{}] });
     const notifier = { ...services.notifier, requiresRescheduleOnLaunch: true, schedule: vi.fn() };

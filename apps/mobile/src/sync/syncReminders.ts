@@ -78,9 +78,10 @@ function groupByEventId(pendingIds: string[]): NotificationIdsByEventId {
 
 /** Makes the pending notifications match the plan. Resolves with false if any step failed. */
 export async function syncReminders(context: SyncContext, isFirstSync: boolean): Promise<boolean> {
-  const { services, database, reminderStore } = context;
+  const { services, database, dataStore, reminderStore } = context;
   try {
-    reminderStore.setState({ permission: await services.notifier.getPermission() });
+    const { soundName } = dataStore.getState().settings;
+    reminderStore.setState({ permission: await services.notifier.getPermission(soundName) });
     const result = await reconcileNotifications(context, isFirstSync);
     const notificationIds = groupByEventId(await services.notifier.pending());
     reminderStore.setState({ ...result, notificationIds });

@@ -32,7 +32,6 @@ export function EmptyState({
       className="flex-1"
       contentContainerClassName={`grow items-center justify-center ${isStacked ? "gap-3 p-4" : "gap-5 px-8 py-6"}`}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
     >
       {icon ? (
         <IconTile icon={icon} tone={tone} size="large" />

@@ -3,7 +3,7 @@ export const LIST_PROPS = {
   contentContainerStyle: { paddingHorizontal: 16, paddingBottom: 24 },
   keyboardShouldPersistTaps: "handled",
   keyboardDismissMode: "on-drag",
-  automaticallyAdjustKeyboardInsets: true,
+
   // By default FlashList holds the first visible row still, which hides rows inserted above it.
   maintainVisibleContentPosition: { disabled: true },
 } as const;

@@ -12,6 +12,7 @@ import { AppText } from "../common/AppText";
 import { Banner } from "../common/Banner";
 import { BottomBar } from "../common/BottomBar";
 import { Button } from "../common/Button";
+import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
 import { LIST_PROPS } from "../common/listProps";
 import { SearchField } from "../common/SearchField";
 import { TextButton } from "../common/TextButton";
@@ -87,7 +88,7 @@ export function ContactList({
   );
 
   return (
-    <View className="flex-1 bg-background">
+    <KeyboardSafeArea>
       <FlashList
         {...LIST_PROPS}
         data={items}
@@ -116,6 +117,6 @@ export function ContactList({
           )}
         </ImportAction>
       </BottomBar>
-    </View>
+    </KeyboardSafeArea>
   );
 }

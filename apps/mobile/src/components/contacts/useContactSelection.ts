@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { ContactBirthday } from "@candleday/domain/contact/listContactBirthdays";
 import { foldForSearch } from "@candleday/domain/text/foldForSearch";
@@ -24,7 +24,7 @@ export function useContactSelection(
   addedIds: ReadonlySet<string>,
 ): ContactSelection {
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
+
   const [deselectedIds, setDeselectedIds] = useState<ReadonlySet<string>>(new Set());
   const searchTexts = useMemo(
     () => birthdays.map(({ title }) => foldForSearch(title)),
@@ -43,9 +43,9 @@ export function useContactSelection(
     [birthdays, addedIds, deselectedIds],
   );
   const items = useMemo(() => {
-    const words = foldForSearch(deferredQuery).split(/\s+/);
+    const words = foldForSearch(query).split(/\s+/);
     return allItems.filter((_, index) => words.every((word) => searchTexts[index]?.includes(word)));
-  }, [allItems, searchTexts, deferredQuery]);
+  }, [allItems, searchTexts, query]);
   const selectedBirthdays = useMemo(
     () => allItems.filter(({ status }) => status === "selected").map(({ birthday }) => birthday),
     [allItems],

@@ -1,13 +1,16 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, type RefObject, useCallback } from "react";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, useCallback } from "react";
 
 import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
 
+import { useAppData } from "../../runtime/useAppContext";
+import { FadeOnChange } from "../common/FadeOnChange";
 import { LIST_PROPS } from "../common/listProps";
 import { EventListBanners } from "./EventListBanners";
 import { OccurrenceItem, SectionHeaderItem } from "./EventListItems";
 import type { SelectionStore } from "./selectionStore";
+import type { EventFilter } from "./useEventList";
+import { useListScroll } from "./useListScroll";
 
 const DRAW_DISTANCE = 250;
 
@@ -22,18 +25,13 @@ function getItemType(item: EventListItem): string {
 
 type EventListProps = {
   items: EventListItem[];
-  isTyping: boolean;
+  filter: EventFilter;
   selectionStore: SelectionStore;
-  listRef: RefObject<FlashListRef<EventListItem> | null>;
 };
 
-export function EventList({
-  isTyping,
-  items,
-  selectionStore,
-  listRef,
-}: EventListProps): ReactElement {
-  useScrollToTop(listRef);
+export function EventList({ items, filter, selectionStore }: EventListProps): ReactElement {
+  const listRef = useListScroll(filter);
+  const eventCount = useAppData((data) => data.events.length);
   const renderItem = useCallback<ListRenderItem<EventListItem>>(
     ({ item }) =>
       item.type === "header" ? (
@@ -44,16 +42,18 @@ export function EventList({
     [selectionStore],
   );
   return (
-    <FlashList
-      {...LIST_PROPS}
-      ref={listRef}
-      // While typing, only visible rows are rendered. Dragging the list dismisses the keyboard.
-      drawDistance={isTyping ? 0 : DRAW_DISTANCE}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      ListHeaderComponent={EventListBanners}
-    />
+    <FadeOnChange changeKey={`${eventCount}/${filter.tagId}`}>
+      <FlashList
+        {...LIST_PROPS}
+        ref={listRef}
+        // While typing, only visible rows are rendered. Dragging the list dismisses the keyboard.
+        drawDistance={filter.isSearchFocused ? 0 : DRAW_DISTANCE}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        ListHeaderComponent={EventListBanners}
+      />
+    </FadeOnChange>
   );
 }

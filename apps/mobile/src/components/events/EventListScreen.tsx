@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
 import { TabScreen } from "../common/TabScreen";
 import { EventFilterBar } from "./EventFilterBar";
 import { EventList } from "./EventList";
@@ -8,12 +9,10 @@ import { EventListHeader } from "./EventListHeader";
 import { SelectionFooter, SelectionHeader } from "./SelectionBars";
 import { useEventList } from "./useEventList";
 import { useEventSelection } from "./useEventSelection";
-import { useListMotion } from "./useListMotion";
 
 export function EventListScreen(): ReactElement {
   const { filter, hasEvents, matches, items } = useEventList();
   const { selectionStore, isSelecting } = useEventSelection(matches);
-  const listRef = useListMotion(filter);
   const { exitSelection } = selectionStore.getState();
 
   return (
@@ -24,14 +23,14 @@ export function EventListScreen(): ReactElement {
         <EventListHeader hasEvents={hasEvents} selectionStore={selectionStore} />
       )}
       {hasEvents ? <EventFilterBar filter={filter} /> : <NoEventsState />}
-      {hasEvents && items.length === 0 && <NoMatchesState filter={filter} />}
-      {items.length > 0 && (
-        <EventList
-          items={items}
-          isTyping={filter.isSearchFocused}
-          selectionStore={selectionStore}
-          listRef={listRef}
-        />
+      {hasEvents && (
+        <KeyboardSafeArea>
+          {items.length === 0 ? (
+            <NoMatchesState filter={filter} />
+          ) : (
+            <EventList items={items} filter={filter} selectionStore={selectionStore} />
+          )}
+        </KeyboardSafeArea>
       )}
       {isSelecting && <SelectionFooter selectionStore={selectionStore} onDeleted={exitSelection} />}
     </TabScreen>

@@ -1,20 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import MoonStar from "lucide-react-native/icons/moon-star";
 import Music from "lucide-react-native/icons/music";
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { Platform } from "react-native";
 
 import { addDays, compareDates } from "@candleday/domain/date/calendarDate";
 import { formatDate, t } from "@candleday/i18n";
 
-import { useAppData, useReminderState, useToday } from "../../runtime/useAppContext";
-import { useTheme } from "../../theme/ThemeProvider";
+import { useAppContext, useAppData, useReminderState, useToday } from "../../runtime/useAppContext";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 import { TimeRow } from "../common/TimeRow";
 import { ReminderBanner } from "../events/ReminderBanner";
+import { ReminderSwitch } from "./ReminderSwitch";
 import { useSettings } from "./useSettings";
 
 function useScheduleNote(): string | null {
@@ -30,7 +31,7 @@ function useScheduleNote(): string | null {
 
 export function NotificationSection(): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { device } = useAppContext().services;
   const { settings, changeSettings } = useSettings();
   const offsetSummary = settings.defaultOffsets
     .map((count) => t("shortOffset", { count }))
@@ -39,20 +40,7 @@ export function NotificationSection(): ReactElement {
     <Section title={t("settings:notifications")} footnote={useScheduleNote()}>
       <ReminderBanner />
       <Card>
-        <ListRow
-          icon={Bell}
-          label={t("settings:reminders")}
-          trailing={
-            <Switch
-              testID="switch"
-              aria-label={t("settings:reminders")}
-              value={settings.notificationsEnabled}
-              onValueChange={(notificationsEnabled) => changeSettings({ notificationsEnabled })}
-              trackColor={{ true: colors.accentFill, false: colors.subtleForeground }}
-              thumbColor={colors.onFill}
-            />
-          }
-        />
+        <ListRow icon={Bell} label={t("settings:reminders")} trailing={<ReminderSwitch />} />
         <ListRow
           icon={CalendarClock}
           label={t("settings:defaults.label")}
@@ -69,6 +57,15 @@ export function NotificationSection(): ReactElement {
           value={t(`notifications:sounds.${settings.soundName}`)}
           onPress={() => navigation.navigate("SoundPicker")}
         />
+        {/* Android hibernates an app that is unused for months, which cancels its alarms. */}
+        {Platform.OS === "android" && (
+          <ListRow
+            icon={MoonStar}
+            label={t("settings:hibernation.label")}
+            description={t("settings:hibernation.description")}
+            onPress={device.openSystemSettings}
+          />
+        )}
       </Card>
     </Section>
   );

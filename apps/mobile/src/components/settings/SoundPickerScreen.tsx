@@ -38,7 +38,7 @@ export function SoundPickerScreen(): ReactElement {
   async function chooseSound(soundName: SoundName): Promise<void> {
     try {
       await soundPlayer.play(soundName);
-      changeSettings({ soundName });
+      await changeSettings({ soundName });
     } catch (error) {
       logError(`Playing sound ${soundName}`, error);
     }

@@ -6,7 +6,7 @@ import { useWriteAction } from "../common/useWriteAction";
 
 export function useSettings(): {
   settings: Settings;
-  changeSettings: (change: Partial<Settings>) => void;
+  changeSettings: (change: Partial<Settings>) => Promise<boolean>;
 } {
   const context = useAppContext();
   const runAction = useWriteAction();

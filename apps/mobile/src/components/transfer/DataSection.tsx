@@ -33,7 +33,7 @@ export function DataSection(): ReactElement {
     onPress: () => exportData(target),
     trailing:
       runningTarget === target ? (
-        <ActivityIndicator aria-label={t("loading")} color={colors.accentFill} />
+        <ActivityIndicator accessibilityLabel={t("loading")} color={colors.accentFill} />
       ) : undefined,
   });
 

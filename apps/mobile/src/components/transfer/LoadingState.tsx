@@ -13,7 +13,7 @@ export function LoadingState({ title, message }: { title: string; message: strin
   useAnnouncement(title);
   return (
     <EmptyState title={title} message={message}>
-      <ActivityIndicator aria-label={t("loading")} color={colors.accentFill} size="large" />
+      <ActivityIndicator accessibilityLabel={t("loading")} color={colors.accentFill} size="large" />
     </EmptyState>
   );
 }

@@ -28,6 +28,8 @@ export function useExport(): Export {
   const isRunningRef = useRef(false);
   const showAlert = (title: string, message: string): void =>
     void showMessage(dialogs, title, message);
+  const showEmptyAlert = (): void =>
+    showAlert(t("backup:export.emptyTitle"), t("backup:export.emptyMessage"));
 
   async function confirmOverwrite(risk: OverwriteRisk): Promise<boolean> {
     const actions: DialogAction<"cancel" | "review" | "overwrite">[] = [
@@ -52,6 +54,8 @@ export function useExport(): Export {
         t("backup:export.doneTitle"),
         t("backup:export.done", { count: result.eventCount }),
       );
+    } else if (result.status === "empty") {
+      showEmptyAlert();
     } else if (result.status === "failed") {
       showAlert(
         t(`backup:failures.${result.reason}.title`),
@@ -61,11 +65,10 @@ export function useExport(): Export {
   }
 
   async function shareFile(format: ExportFormat): Promise<void> {
-    const { events, tags, wishes } = context.dataStore.getState();
-    const recordCount = events.length + (format === "backup" ? tags.length + wishes.length : 0);
-    if (recordCount === 0) {
-      showAlert(t("backup:export.emptyTitle"), t("backup:export.emptyMessage"));
-    } else if ((await shareExportFile(context, format)) === "tooLarge") {
+    const status = await shareExportFile(context, format);
+    if (status === "empty") {
+      showEmptyAlert();
+    } else if (status === "tooLarge") {
       showAlert(t("backup:export.failedTitle"), t("backup:export.tooLargeMessage"));
     }
   }
