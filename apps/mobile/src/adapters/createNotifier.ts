@@ -1,4 +1,17 @@
-import * as Notifications from "expo-notifications";
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  type NotificationPermissionsStatus,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { SoundName } from "@candleday/domain/settings/settings";
@@ -17,7 +30,7 @@ function toPermission({
   status,
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+}: NotificationPermissionsStatus): NotificationPermission {
   if (status === "granted") return "granted";
   // Android 13+ reports "denied" before the first prompt, and `granted: true` with "denied"
   // when notifications are off in system settings. So only `canAskAgain` shows a prompt can help.
@@ -25,7 +38,7 @@ function toPermission({
 }
 
 async function getAppPermission(): Promise<NotificationPermission> {
-  return toPermission(await Notifications.getPermissionsAsync());
+  return toPermission(await getPermissionsAsync());
 }
 
 function getSoundFileName(soundName: SoundName): string {
@@ -38,15 +51,15 @@ function getChannelId(soundName: SoundName): string {
 
 /** An Android channel's sound is immutable, so each sound has a channel of its own. */
 async function registerChannel(channelId: string, soundName: SoundName): Promise<void> {
-  await Notifications.setNotificationChannelAsync(channelId, {
+  await setNotificationChannelAsync(channelId, {
     name: t("notifications:channelName", { soundName: t(`notifications:sounds.${soundName}`) }),
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     sound: getSoundFileName(soundName),
   });
 }
 
 async function registerGreetingCategory(): Promise<void> {
-  await Notifications.setNotificationCategoryAsync(GREETING_CATEGORY_ID, [
+  await setNotificationCategoryAsync(GREETING_CATEGORY_ID, [
     {
       identifier: GREETING_ACTION_ID,
       buttonTitle: t("sendGreeting"),
@@ -60,7 +73,7 @@ export function createNotifier(clock: Clock): Notifier {
   const isAndroid = Platform.OS === "android";
 
   // Without a handler, a reminder that fires while the app is open is discarded.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -78,7 +91,7 @@ export function createNotifier(clock: Clock): Notifier {
       if (options?.hasGreetingAction) await registerGreetingCategory();
       const trigger = createNotificationTrigger(fireAt, channelId, clock);
       if (trigger === null) return;
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
@@ -90,23 +103,19 @@ export function createNotifier(clock: Clock): Notifier {
       });
     },
     async cancel(ids) {
-      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+      await Promise.all(ids.map((id) => cancelScheduledNotificationAsync(id)));
     },
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    cancelAll: cancelAllScheduledNotificationsAsync,
     async pending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
     async getPermission(sound) {
-      const channel = isAndroid
-        ? await Notifications.getNotificationChannelAsync(getChannelId(sound))
-        : null;
-      return channel?.importance === Notifications.AndroidImportance.NONE
-        ? "denied"
-        : getAppPermission();
+      const channel = isAndroid ? await getNotificationChannelAsync(getChannelId(sound)) : null;
+      return channel?.importance === AndroidImportance.NONE ? "denied" : getAppPermission();
     },
     async requestPermission() {
-      const status = await Notifications.requestPermissionsAsync({
+      const status = await requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
       return toPermission(status);

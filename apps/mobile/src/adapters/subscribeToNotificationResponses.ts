@@ -1,4 +1,10 @@
-import * as Notifications from "expo-notifications";
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  type NotificationResponse as ExpoNotificationResponse,
+  getLastNotificationResponse,
+} from "expo-notifications";
 
 import type { NotificationResponse, Unsubscribe } from "@candleday/platform";
 
@@ -9,9 +15,9 @@ export function subscribeToNotificationResponses(
 ): Unsubscribe {
   let previousKey: string | null = null;
 
-  function reportResponse(response: Notifications.NotificationResponse): void {
+  function reportResponse(response: ExpoNotificationResponse): void {
     // The library keeps the last response, which a later subscriber would report again.
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const notificationId = response.notification.request.identifier;
     const action = response.actionIdentifier === GREETING_ACTION_ID ? "sendGreeting" : "open";
     // A tap during launch can arrive both as the last response and as an event.
@@ -19,12 +25,12 @@ export function subscribeToNotificationResponses(
     if (key === previousKey) return;
     previousKey = key;
     // Android leaves a notification displayed after one of its buttons is pressed.
-    if (action === "sendGreeting") void Notifications.dismissNotificationAsync(notificationId);
+    if (action === "sendGreeting") void dismissNotificationAsync(notificationId);
     listener({ notificationId, action });
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(reportResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const subscription = addNotificationResponseReceivedListener(reportResponse);
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) reportResponse(launchResponse);
   return () => subscription.remove();
 }
