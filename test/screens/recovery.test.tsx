@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import * as countdownModule from "../../apps/mobile/src/components/events/Countdown";
+import * as countdownModule from "../../apps/mobile/src/components/common/Countdown";
 import { createTestContext, listPendingReminders } from "../createTestServices";
 import { launchApp, pressControl } from "../renderApp";
 

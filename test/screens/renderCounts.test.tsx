@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import * as eventRowModule from "../../apps/mobile/src/components/common/EventRow";
 import * as filterBarModule from "../../apps/mobile/src/components/events/EventFilterBar";
-import * as eventRowModule from "../../apps/mobile/src/components/events/EventRow";
 import { generateDrafts } from "../../dev/sampleData/generateDrafts";
 import { createTestContext } from "../createTestServices";
 import { enterForeground, launchApp, pressControl, renderApp } from "../renderApp";

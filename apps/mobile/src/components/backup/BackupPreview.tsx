@@ -11,9 +11,9 @@ import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
 import { StatCard } from "../common/StatCard";
 import { DateRow } from "../transfer/DateSummary";
+import { formatBackupTime } from "../transfer/formatBackupTime";
 import { ImportAction } from "../transfer/ImportAction";
 import { TransferHeading } from "../transfer/TransferHeading";
-import { formatBackupTime } from "./formatBackupTime";
 import { RestoreModePicker } from "./RestoreModePicker";
 import { useRestore } from "./useRestore";
 

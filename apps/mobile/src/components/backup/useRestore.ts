@@ -7,7 +7,7 @@ import { t } from "@candleday/i18n";
 import { useAppContext } from "../../runtime/useAppContext";
 import { type BackupSource, type RestoreMode, restoreBackup } from "../../stores/restoreActions";
 import { confirmAction } from "../common/dialogs";
-import { useDataSnapshot } from "../transfer/useDataSnapshot";
+import { useDataSnapshot } from "../common/useDataSnapshot";
 import { type ImportProgress, useImportRunner } from "../transfer/useImportRunner";
 
 export type RestoreCounts = { storedCount: number; addedCount: number; skippedCount: number };

@@ -13,11 +13,12 @@ import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { CardSlice } from "../common/Card";
 import { Chip } from "../common/Chip";
+import { EventRow } from "../common/EventRow";
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 import { IconTile } from "../common/IconTile";
 import { LIST_PROPS } from "../common/listProps";
+import { ScreenHeader } from "../common/ScreenHeader";
 import { SectionTitle } from "../common/Section";
-import { ScreenHeader, TabScreen } from "../common/TabScreen";
-import { EventRow } from "../events/EventRow";
 import { MonthCard } from "./MonthCard";
 import { useCalendar } from "./useCalendar";
 
@@ -62,7 +63,7 @@ export function CalendarScreen(): ReactElement {
   );
 
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       <ScreenHeader title={title}>
         <Chip role="button" label={t("today")} onPress={showToday} />
       </ScreenHeader>
@@ -90,6 +91,6 @@ export function CalendarScreen(): ReactElement {
           </CardSlice>
         )}
       />
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

@@ -10,7 +10,7 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext, useDeviceLocale } from "../../runtime/useAppContext";
 import { addEvents } from "../../stores/eventActions";
-import { useDataSnapshot } from "../transfer/useDataSnapshot";
+import { useDataSnapshot } from "../common/useDataSnapshot";
 import { type ImportProgress, useImportRunner } from "../transfer/useImportRunner";
 
 type ContactsImport = {

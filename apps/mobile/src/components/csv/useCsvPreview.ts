@@ -12,7 +12,7 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { addEvents } from "../../stores/eventActions";
-import { useDataSnapshot } from "../transfer/useDataSnapshot";
+import { useDataSnapshot } from "../common/useDataSnapshot";
 import { type ImportProgress, useImportRunner } from "../transfer/useImportRunner";
 
 type PreviewRow =

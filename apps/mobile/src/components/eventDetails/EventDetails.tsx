@@ -20,7 +20,7 @@ import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
 import { StatCard } from "../common/StatCard";
 import { TagBadge } from "../common/TagBadge";
-import { useEventTags } from "../events/useEventTags";
+import { useEventTags } from "../common/useEventTags";
 import { listEventStats } from "./listEventStats";
 import { ReminderSection } from "./ReminderSection";
 

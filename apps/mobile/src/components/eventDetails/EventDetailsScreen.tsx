@@ -4,8 +4,8 @@ import { t } from "@candleday/i18n";
 
 import type { ScreenProps } from "../../navigation/routes";
 import { useAppData } from "../../runtime/useAppContext";
+import { useDeleteEvents } from "../common/useDeleteEvents";
 import { useHeaderButton } from "../common/useHeaderButton";
-import { useDeleteEvents } from "../events/useDeleteEvents";
 import { EventDetails } from "./EventDetails";
 import { EventNotFoundState } from "./EventNotFoundState";
 

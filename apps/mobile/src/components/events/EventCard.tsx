@@ -18,16 +18,19 @@ import { isLongTitle } from "../../theme/typography";
 import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
+import { Countdown } from "../common/Countdown";
+import {
+  getOccurrenceControlProps,
+  type OccurrenceProps,
+} from "../common/getOccurrenceControlProps";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
+import { SelectionMark } from "../common/SelectionMark";
+import { TagBadges } from "../common/TagBadges";
 import { Touchable } from "../common/Touchable";
+import { useEventTags } from "../common/useEventTags";
 import { Confetti } from "./Confetti";
-import { Countdown } from "./Countdown";
-import { getOccurrenceControlProps, type OccurrenceProps } from "./getOccurrenceControlProps";
-import { SelectionMark } from "./SelectionMark";
-import { TagBadges } from "./TagBadges";
 import { TodayGradient } from "./TodayGradient";
-import { useEventTags } from "./useEventTags";
 
 type CardTextProps = { occurrence: EventOccurrence; tags: Tag[]; isCompact: boolean };
 

@@ -7,7 +7,7 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { Banner } from "../common/Banner";
-import { ReminderBanner } from "./ReminderBanner";
+import { ReminderBanner } from "../common/ReminderBanner";
 
 export function EventListBanners(): ReactElement {
   const { noticeStore } = useAppContext();

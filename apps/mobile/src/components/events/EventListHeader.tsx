@@ -6,7 +6,7 @@ import { memo, type ReactElement } from "react";
 import { t } from "@candleday/i18n";
 
 import { IconButton } from "../common/IconButton";
-import { ScreenHeader } from "../common/TabScreen";
+import { ScreenHeader } from "../common/ScreenHeader";
 import type { SelectionStore } from "./selectionStore";
 
 type EventListHeaderProps = { hasEvents: boolean; selectionStore: SelectionStore };

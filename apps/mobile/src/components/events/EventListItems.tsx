@@ -9,9 +9,9 @@ import { getMonthName, t } from "@candleday/i18n";
 
 import { useAppContext, useToday } from "../../runtime/useAppContext";
 import { CardSlice } from "../common/Card";
+import { EventRow } from "../common/EventRow";
 import { SectionTitle } from "../common/Section";
 import { EventCard } from "./EventCard";
-import { EventRow } from "./EventRow";
 import type { SelectionStore } from "./selectionStore";
 
 function formatSectionTitle(month: CalendarMonth | null, currentYear: number): string {

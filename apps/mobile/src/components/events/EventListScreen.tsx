@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
-import { TabScreen } from "../common/TabScreen";
 import { EventFilterBar } from "./EventFilterBar";
 import { EventList } from "./EventList";
 import { NoEventsState, NoMatchesState } from "./EventListEmptyStates";
@@ -16,7 +16,7 @@ export function EventListScreen(): ReactElement {
   const { exitSelection } = selectionStore.getState();
 
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       {isSelecting ? (
         <SelectionHeader selectionStore={selectionStore} matches={matches} />
       ) : (
@@ -33,6 +33,6 @@ export function EventListScreen(): ReactElement {
         </KeyboardSafeArea>
       )}
       {isSelecting && <SelectionFooter selectionStore={selectionStore} onDeleted={exitSelection} />}
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

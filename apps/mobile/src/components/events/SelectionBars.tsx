@@ -11,8 +11,8 @@ import { AppText } from "../common/AppText";
 import { BottomBar } from "../common/BottomBar";
 import { Button } from "../common/Button";
 import { TextButton } from "../common/TextButton";
+import { useDeleteEvents } from "../common/useDeleteEvents";
 import type { SelectionStore } from "./selectionStore";
-import { useDeleteEvents } from "./useDeleteEvents";
 
 type SelectionHeaderProps = { selectionStore: SelectionStore; matches: readonly EventOccurrence[] };
 

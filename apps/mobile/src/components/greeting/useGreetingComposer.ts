@@ -19,8 +19,8 @@ import { useAppContext, useAppData } from "../../runtime/useAppContext";
 import { confirmAction } from "../common/dialogs";
 import { useHeaderButton } from "../common/useHeaderButton";
 import { useModalForm } from "../common/useModalForm";
-import { useShareText } from "../wishes/useShareText";
-import { useWishes } from "../wishes/useWishes";
+import { useShareText } from "../common/useShareText";
+import { useWishes } from "../common/useWishes";
 
 type GreetingComposer = {
   event: CalendarEvent | undefined;

@@ -12,8 +12,8 @@ import { AppText } from "../common/AppText";
 import { BottomBar } from "../common/BottomBar";
 import { Button } from "../common/Button";
 import { CandleMark } from "../common/CandleMark";
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 import { IconTile } from "../common/IconTile";
-import { TabScreen } from "../common/TabScreen";
 import { useOnboarding } from "./useOnboarding";
 
 const FEATURES = [
@@ -26,7 +26,7 @@ export function OnboardingScreen(): ReactElement {
   const { isStacked } = useTheme();
   const finishOnboarding = useOnboarding();
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       <ScrollView contentContainerClassName="grow">
         <View className="grow justify-center gap-8 px-7 py-6">
           <View className="items-center gap-1.5">
@@ -73,6 +73,6 @@ export function OnboardingScreen(): ReactElement {
           />
         </BottomBar>
       </ScrollView>
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

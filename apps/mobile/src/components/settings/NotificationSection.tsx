@@ -12,9 +12,9 @@ import { formatDate, t } from "@candleday/i18n";
 import { useAppContext, useAppData, useReminderState, useToday } from "../../runtime/useAppContext";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
+import { ReminderBanner } from "../common/ReminderBanner";
 import { Section } from "../common/Section";
 import { TimeRow } from "../common/TimeRow";
-import { ReminderBanner } from "../events/ReminderBanner";
 import { ReminderSwitch } from "./ReminderSwitch";
 import { useSettings } from "./useSettings";
 

@@ -8,10 +8,11 @@ import { ScrollView } from "react-native";
 import { t } from "@candleday/i18n";
 
 import { Card } from "../common/Card";
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 import { ListRow } from "../common/ListRow";
+import { ScreenHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
-import { ScreenHeader, TabScreen } from "../common/TabScreen";
-import { DataSection } from "../transfer/DataSection";
+import { DataSection } from "./DataSection";
 import { FontSizeSection } from "./FontSizeSection";
 import { NotificationSection } from "./NotificationSection";
 import { useSendFeedback } from "./useSendFeedback";
@@ -21,7 +22,7 @@ export function SettingsScreen(): ReactElement {
 
   const sendFeedback = useSendFeedback();
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       <ScreenHeader title={t("settings:title")} />
       <ScrollView contentContainerClassName="gap-5 px-4 pb-6">
         <NotificationSection />
@@ -43,6 +44,6 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </Section>
       </ScrollView>
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

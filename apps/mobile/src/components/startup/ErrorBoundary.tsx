@@ -5,7 +5,7 @@ import { t } from "@candleday/i18n";
 
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
-import { TabScreen } from "../common/TabScreen";
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 
 type ErrorBoundaryProps = { onRecover: () => void; children: ReactNode };
 type ErrorBoundaryState = { hasError: boolean };
@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <TabScreen>
+      <HeaderlessScreen>
         <EmptyState
           icon={TriangleAlert}
           title={t("renderError.title")}
@@ -29,7 +29,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
         >
           <Button label={t("renderError.action")} onPress={this.props.onRecover} />
         </EmptyState>
-      </TabScreen>
+      </HeaderlessScreen>
     );
   }
 }

@@ -6,7 +6,7 @@ import { t } from "@candleday/i18n";
 
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
-import { TabScreen } from "../common/TabScreen";
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 
 type StartupErrorScreenProps = { isNewerSchema: boolean; onRetry: () => void };
 
@@ -15,7 +15,7 @@ export function StartupErrorScreen({
   onRetry,
 }: StartupErrorScreenProps): ReactElement {
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       <EmptyState
         icon={isNewerSchema ? CircleArrowUp : TriangleAlert}
         title={isNewerSchema ? t("startupError.newerTitle") : t("startupError.title")}
@@ -23,6 +23,6 @@ export function StartupErrorScreen({
       >
         <Button label={t("retry")} onPress={onRetry} />
       </EmptyState>
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

@@ -7,6 +7,7 @@ import { t } from "@candleday/i18n";
 import { useAppContext } from "../../runtime/useAppContext";
 import { addTag, deleteTag, updateTag } from "../../stores/tagActions";
 import { confirmAction } from "../common/dialogs";
+import { useDataSnapshot } from "../common/useDataSnapshot";
 import { useHeaderButton } from "../common/useHeaderButton";
 import { useModalForm } from "../common/useModalForm";
 
@@ -22,14 +23,13 @@ type TagForm = {
 
 export function useTagForm(tagId: string | undefined): TagForm {
   const context = useAppContext();
-  // A snapshot, so that the saved tag does not count as its own duplicate while the modal closes.
-  const [{ tags, events }] = useState(context.dataStore.getState);
+  const { tags, events } = useDataSnapshot();
   const tag = tags.find(({ id }) => id === tagId);
-  const initial = tag ?? { name: "", color: getDefaultTagColor(tags.length) };
-  const [name, setName] = useState(initial.name);
-  const [color, setColor] = useState(initial.color);
+  const initialValues = tag ?? { name: "", color: getDefaultTagColor(tags.length) };
+  const [name, setName] = useState(initialValues.name);
+  const [color, setColor] = useState(initialValues.color);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const commitForm = useModalForm(name !== initial.name || color !== initial.color);
+  const commitForm = useModalForm(name !== initialValues.name || color !== initialValues.color);
   const otherNames = tags.filter((other) => other !== tag).map((other) => other.name);
   const result = validateTagName(name, otherNames);
 
@@ -45,7 +45,7 @@ export function useTagForm(tagId: string | undefined): TagForm {
 
   async function confirmDelete(id: string): Promise<void> {
     const isConfirmed = await confirmAction(context.services.dialogs, {
-      title: t("tags:confirmDelete", { name: initial.name }),
+      title: t("tags:confirmDelete", { name: initialValues.name }),
       message: t("tags:confirmDeleteMessage", { count: countEventsByTag(events).get(id) ?? 0 }),
       confirmLabel: t("delete"),
     });

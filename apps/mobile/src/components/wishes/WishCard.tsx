@@ -13,7 +13,7 @@ import { t } from "@candleday/i18n";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
 import { TextButton } from "../common/TextButton";
-import { useShareText } from "./useShareText";
+import { useShareText } from "../common/useShareText";
 
 /** Shows each name placeholder as a highlighted word. */
 function WishText({ text }: { text: string }): ReactElement {

@@ -6,9 +6,10 @@ import { View } from "react-native";
 
 import { t } from "@candleday/i18n";
 
+import { HeaderlessScreen } from "../common/HeaderlessScreen";
 import { IconButton } from "../common/IconButton";
 import { LIST_PROPS } from "../common/listProps";
-import { ScreenHeader, TabScreen } from "../common/TabScreen";
+import { ScreenHeader } from "../common/ScreenHeader";
 import { OccasionControl } from "./OccasionControl";
 import { useWishList } from "./useWishList";
 import { WishCard } from "./WishCard";
@@ -17,7 +18,7 @@ export function WishListScreen(): ReactElement {
   const navigation = useNavigation();
   const { occasion, setOccasion, wishes } = useWishList();
   return (
-    <TabScreen>
+    <HeaderlessScreen>
       <ScreenHeader title={t("wishes:title")}>
         <IconButton
           label={t("wishes:addWish")}
@@ -41,6 +42,6 @@ export function WishListScreen(): ReactElement {
           </View>
         )}
       />
-    </TabScreen>
+    </HeaderlessScreen>
   );
 }

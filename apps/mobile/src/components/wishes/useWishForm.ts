@@ -9,7 +9,7 @@ import { addWish, deleteWish, updateWish } from "../../stores/wishActions";
 import { confirmAction } from "../common/dialogs";
 import { useHeaderButton } from "../common/useHeaderButton";
 import { useModalForm } from "../common/useModalForm";
-import { useWishes } from "./useWishes";
+import { useWishes } from "../common/useWishes";
 
 type WishForm = {
   occasion: WishOccasion;

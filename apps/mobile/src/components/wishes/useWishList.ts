@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import type { Wish, WishOccasion } from "@candleday/domain/wish/wish";
 
 import { useAppContext } from "../../runtime/useAppContext";
-import { useWishes } from "./useWishes";
+import { useWishes } from "../common/useWishes";
 
 type WishList = {
   occasion: WishOccasion;

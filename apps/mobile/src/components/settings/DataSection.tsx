@@ -15,9 +15,9 @@ import { useTheme } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
+import { useFilePicker } from "../transfer/useFilePicker";
 import { useBackupStatus } from "./useBackupStatus";
 import { type ExportTarget, useExport } from "./useExport";
-import { useFilePicker } from "./useFilePicker";
 
 export function DataSection(): ReactElement {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 
 import type { ColorToken } from "../../theme/colors";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";
-import { CheckMark } from "../common/CheckMark";
+import { CheckMark } from "./CheckMark";
 
 type SelectionMarkProps = { isChecked: boolean; color?: ColorToken };
 

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from "react";
 
 import type { Tag } from "@candleday/domain/tag/tag";
 
-import { TagBadge } from "../common/TagBadge";
+import { TagBadge } from "./TagBadge";
 
 type TagBadgesProps = { tags: Tag[]; surface: ComponentProps<typeof TagBadge>["surface"] };
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { NEAR_DAY_COUNT } from "@candleday/domain/event/buildEventListItems";
 import { formatDaysLeft } from "@candleday/i18n";
 
-import { AppText } from "../common/AppText";
+import { AppText } from "./AppText";
 
 type CountdownProps = { daysLeft: number; isVertical?: boolean };
 

@@ -14,8 +14,8 @@ import { IconTile } from "../common/IconTile";
 import { ListRow } from "../common/ListRow";
 import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
-import { TransferHeading } from "./TransferHeading";
-import { useFilePicker } from "./useFilePicker";
+import { TransferHeading } from "../transfer/TransferHeading";
+import { useFilePicker } from "../transfer/useFilePicker";
 
 export function ImportSourcesScreen(): ReactElement {
   const navigation = useNavigation();

@@ -2,8 +2,8 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { deleteEvents } from "../../stores/eventActions";
-import { confirmAction } from "../common/dialogs";
-import { useExclusiveWriteAction } from "../common/useWriteAction";
+import { confirmAction } from "./dialogs";
+import { useExclusiveWriteAction } from "./useWriteAction";
 
 /** Returns a function that asks once, deletes the events and then calls `onDeleted`. */
 export function useDeleteEvents(onDeleted: () => void): (eventIds: string[]) => void {

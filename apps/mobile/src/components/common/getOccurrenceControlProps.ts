@@ -2,7 +2,7 @@ import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents
 import type { Tag } from "@candleday/domain/tag/tag";
 import { formatAge, formatDaysLeft, formatWeekdayAndDate } from "@candleday/i18n";
 
-import type { TouchableProps } from "../common/Touchable";
+import type { TouchableProps } from "./Touchable";
 
 /** The props that a row and a card have in common. */
 export type OccurrenceProps = {

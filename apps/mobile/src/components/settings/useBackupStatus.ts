@@ -3,7 +3,7 @@ import { getLocalDateTime } from "@candleday/domain/date/getLocalDateTime";
 import { formatDaysLeft, t } from "@candleday/i18n";
 
 import { useAppContext, useAppData, useToday } from "../../runtime/useAppContext";
-import { formatBackupTime } from "../backup/formatBackupTime";
+import { formatBackupTime } from "../transfer/formatBackupTime";
 
 /** Returns how long ago the last iCloud backup was, and a sentence with its exact time. */
 export function useBackupStatus(): { age: string; note: string } {

@@ -9,8 +9,8 @@ import { useAppContext } from "../../runtime/useAppContext";
 import { type ExportFormat, exportToCloud, shareExportFile } from "../../stores/exportActions";
 import { logError } from "../../utils/logError";
 import { waitForRender } from "../../utils/waitForRender";
-import { formatBackupTime } from "../backup/formatBackupTime";
 import { showMessage } from "../common/dialogs";
+import { formatBackupTime } from "../transfer/formatBackupTime";
 
 export type ExportTarget = ExportFormat | "iCloud";
 

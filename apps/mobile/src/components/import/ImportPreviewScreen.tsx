@@ -5,8 +5,8 @@ import { getImportFormat } from "@candleday/domain/import/importFile";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { BackupFileImport } from "../backup/BackupFileImport";
-import { CsvImport } from "./CsvImport";
-import { CsvRejection } from "./CsvRejection";
+import { CsvImport } from "../csv/CsvImport";
+import { CsvRejection } from "../csv/CsvRejection";
 
 /** Shows the picked file, which is a CSV file or a backup. */
 export function ImportPreviewScreen(): ReactElement | null {

@@ -7,7 +7,7 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext, useAppData, useReminderState } from "../../runtime/useAppContext";
 import { requestNotificationPermission } from "../../stores/permissionActions";
-import { Banner } from "../common/Banner";
+import { Banner } from "./Banner";
 
 /** Says why reminders that are switched on cannot arrive, and offers the fix. */
 export function ReminderBanner(): ReactElement | null {

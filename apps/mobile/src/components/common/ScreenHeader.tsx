@@ -1,20 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
 
-/** The frame of a screen without a native header: it keeps content below the status bar. */
-export function TabScreen({ children }: { children: ReactNode }): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return (
-    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
-      {children}
-    </View>
-  );
-}
-
-type ScreenHeaderProps = { title: ReactNode /** Actions. */; children?: ReactNode };
+type ScreenHeaderProps = {
+  title: ReactNode;
+  /** The actions beside the title. */
+  children?: ReactNode;
+};
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
   return (

@@ -4,8 +4,8 @@ import { useAppContext } from "../../runtime/useAppContext";
 import type { AppData } from "../../stores/dataStore";
 
 /**
- * Returns the data as it was when the component mounted. With live data, a finished import would
- * turn every row into a duplicate while its screen is still sliding away.
+ * Returns the data as it was when the component mounted. With live data, the records that a screen
+ * has just stored would show as their own duplicates while it closes.
  */
 export function useDataSnapshot(): AppData {
   const [data] = useState(useAppContext().dataStore.getState);

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { formatAge, formatWeekdayAndDate, joinDetails } from "@candleday/i18n";
 
 import { useTheme } from "../../theme/ThemeProvider";
-import { AppText } from "../common/AppText";
-import { Avatar } from "../common/Avatar";
-import { Touchable } from "../common/Touchable";
+import { AppText } from "./AppText";
+import { Avatar } from "./Avatar";
 import { Countdown } from "./Countdown";
 import { getOccurrenceControlProps, type OccurrenceProps } from "./getOccurrenceControlProps";
 import { SelectionMark } from "./SelectionMark";
 import { TagBadges } from "./TagBadges";
+import { Touchable } from "./Touchable";
 import { useEventTags } from "./useEventTags";
 
 export function EventRow(props: OccurrenceProps): ReactElement {

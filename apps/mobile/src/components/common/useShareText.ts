@@ -2,7 +2,7 @@ import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { logError } from "../../utils/logError";
-import { showMessage } from "../common/dialogs";
+import { showMessage } from "./dialogs";
 
 /** Returns a function that opens the share sheet and resolves with whether it opened. */
 export function useShareText(): (text: string) => Promise<boolean> {
