@@ -2,6 +2,8 @@ import { readFileSync } from "node:fs";
 
 import type { Page } from "playwright-core";
 
+import type { CloudStatus } from "../../test/fakes/createFakeBackup";
+import type { FakeContactsState } from "../../test/fakes/createFakeContactsReader";
 import { clickControl, fillField, scrollScreen } from "../helpers/actions";
 import {
   importFile,
@@ -11,10 +13,6 @@ import {
   waitForText,
 } from "../helpers/transferActions";
 import type { Scene } from "./Scene";
-
-type StandIns = Window["preview"]["standIns"];
-type ContactsState = Partial<ReturnType<StandIns["contacts"]["store"]["getState"]>>;
-type CloudStatus = ReturnType<StandIns["backup"]["store"]["getState"]>["status"];
 
 const BACKUP_JSON = readFileSync("test/fixtures/v1/dates-backup.json", "utf8");
 
@@ -39,9 +37,9 @@ function buildLargeCsv(rowCount: number): string {
 
 function createContactsScene(
   name: string,
-  state: ContactsState,
+  state: Partial<FakeContactsState>,
   text: string,
-  act?: Scene["navigate"],
+  continueNavigation?: Scene["navigate"],
 ): Scene {
   return {
     name: `contacts-${name}`,
@@ -49,7 +47,7 @@ function createContactsScene(
       await page.evaluate((value) => window.preview.standIns.contacts.store.setState(value), state);
       await openDataRow(page, "Import from contacts");
       await waitForText(page, text);
-      await act?.(page);
+      await continueNavigation?.(page);
     },
   };
 }
@@ -75,7 +73,7 @@ function createFileScene(
   name: string,
   contents: string | Buffer,
   text: string,
-  act?: Scene["navigate"],
+  continueNavigation?: Scene["navigate"],
 ): Scene {
   return {
     name: `file-${name}`,
@@ -86,7 +84,7 @@ function createFileScene(
         contents,
       );
       await waitForText(page, text);
-      await act?.(page);
+      await continueNavigation?.(page);
     },
   };
 }
@@ -107,7 +105,7 @@ function createCloudScene(
   status: CloudStatus,
   json: string | null,
   text: string,
-  act?: Scene["navigate"],
+  continueNavigation?: Scene["navigate"],
 ): Scene {
   return {
     name: `restore-${name}`,
@@ -116,7 +114,7 @@ function createCloudScene(
       await setUpCloud(page, status, json);
       await openDataRow(page, "Import from iCloud");
       await waitForText(page, text);
-      await act?.(page);
+      await continueNavigation?.(page);
     },
   };
 }

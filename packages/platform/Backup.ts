@@ -1,9 +1,11 @@
 export type BackupFailure = "unavailable" | "offline" | "notFound" | "downloading" | "ioError";
 
-type BackupFailed = { status: "failed"; reason: BackupFailure };
+export type FailedBackupResult = { status: "failed"; reason: BackupFailure };
+
+export type BackupReadResult = { status: "read"; json: string } | FailedBackupResult;
 
 /** The backup file in the app's iCloud container. A failed call changes nothing. */
 export interface Backup {
-  write(json: string): Promise<{ status: "written" } | BackupFailed>;
-  read(): Promise<{ status: "read"; json: string } | BackupFailed>;
+  write(json: string): Promise<{ status: "written" } | FailedBackupResult>;
+  read(): Promise<BackupReadResult>;
 }

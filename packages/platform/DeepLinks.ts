@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "./Device";
+import type { Unsubscribe } from "./Unsubscribe";
 
 export interface DeepLinks {
   /** Reports each opened URL once, starting with the one that launched the app. */

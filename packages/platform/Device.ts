@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from "./Unsubscribe";
 
 export type DeviceLocale = {
   /** ISO 3166-1 alpha-2. */
@@ -15,10 +15,3 @@ export interface Device {
   openSystemSettings(): Promise<void>;
   subscribeToForeground(listener: () => void): Unsubscribe;
 }
-
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-}
-
-export type BuildInfo = { version: string; feedbackAddress: string };

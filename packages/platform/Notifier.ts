@@ -1,7 +1,7 @@
 import type { LocalDateTime } from "@candleday/domain/date/localDateTime";
 import type { SoundName } from "@candleday/domain/settings/settings";
 
-import type { Unsubscribe } from "./Device";
+import type { Unsubscribe } from "./Unsubscribe";
 
 export type NotificationPermission = "undetermined" | "granted" | "denied";
 

@@ -1,10 +1,12 @@
 import type { Backup } from "./Backup";
+import type { BuildInfo } from "./BuildInfo";
 import type { Clock } from "./Clock";
 import type { ContactsReader } from "./ContactsReader";
 import type { DeepLinks } from "./DeepLinks";
-import type { BuildInfo, Device, KeyValueStorage } from "./Device";
+import type { Device } from "./Device";
 import type { Dialogs } from "./Dialogs";
 import type { FileExchange } from "./FileExchange";
+import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Messenger } from "./Messenger";
 import type { Notifier } from "./Notifier";
 import type { SoundPlayer } from "./SoundPlayer";

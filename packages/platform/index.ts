@@ -1,14 +1,17 @@
 export type * from "./Backup";
+export type * from "./BuildInfo";
 export type * from "./Clock";
 export type * from "./ContactsReader";
 export type * from "./DeepLinks";
 export type * from "./Device";
 export type * from "./Dialogs";
 export type * from "./FileExchange";
+export type * from "./KeyValueStorage";
 export type * from "./Messenger";
 export type * from "./Notifier";
 export type * from "./Services";
 export type * from "./SoundPlayer";
 export type * from "./SqlDatabase";
 export type * from "./TimePicker";
+export type * from "./Unsubscribe";
 export type * from "./WidgetStorage";

@@ -9,7 +9,7 @@ export type BackupContainer = {
 };
 
 export const CLOUD_STATUSES = ["online", "signedOut", "offline", "downloading"] as const;
-type CloudStatus = (typeof CLOUD_STATUSES)[number];
+export type CloudStatus = (typeof CLOUD_STATUSES)[number];
 
 export type FakeBackup = Backup & {
   container: BackupContainer;

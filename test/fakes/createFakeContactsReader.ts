@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { DeviceContact } from "@candleday/domain/contact/contact";
 import type { ContactsPermission, ContactsReader } from "@candleday/platform";
 
-type FakeContactsState = {
+export type FakeContactsState = {
   permission: ContactsPermission;
   contacts: DeviceContact[];
   /** With limited access, the app sees this many contacts. The access picker shares two more. */

@@ -14,7 +14,9 @@ import {
   readRowFields,
 } from "./readRowFields";
 
-export type RowResult = Pick<RowContext, "errors" | "warnings"> & { drafts: EventDraft[] };
+type RowResult = Pick<RowContext, "errors" | "warnings"> & { drafts: EventDraft[] };
+
+export type RowReader = (cells: string[], dates: RowDate[]) => RowResult;
 
 /** Apple's contacts store this year for a birthday without one. */
 const PLACEHOLDER_YEAR = 1604;
@@ -47,7 +49,7 @@ export function createRowReader(
   columns: CsvColumns,
   options: CsvImportOptions,
   getDateOrder: (date: UnorderedDate) => DateOrder,
-): (cells: string[], dates: RowDate[]) => RowResult {
+): RowReader {
   const schema = createEventFieldsSchema(options.today.year);
 
   function readDate(row: RowContext, { text, value }: RowDate): EventDate | null {

@@ -1,6 +1,6 @@
 import { decodeUtf8, MAX_FILE_BYTE_COUNT } from "../import/importFile";
 import { truncateText } from "../text/text";
-import { createRowReader } from "./createRowReader";
+import { createRowReader, type RowReader } from "./createRowReader";
 import type {
   CellIssue,
   CsvImportOptions,
@@ -17,6 +17,8 @@ import { type CsvRow, type CsvTable, readCsvTable } from "./readCsvTable";
 import { readRowTitle } from "./readRowTitle";
 
 type DatedRow = CsvRow & { dates: RowDate[] };
+
+type RowsResult = Pick<ParsedCsv, "drafts" | "errors" | "warnings" | "undatedContactCount">;
 
 const MAX_QUOTED_TEXT_LENGTH = 80;
 
@@ -72,12 +74,8 @@ function listErrorsAboveHeader(table: CsvTable, currentYear: number): ParsedCsv[
     .map((row) => createRowIssue({ code: "aboveHeader", value: "" }, row, columns));
 }
 
-function readRows(
-  rows: DatedRow[],
-  columns: CsvColumns,
-  readRow: ReturnType<typeof createRowReader>,
-): Pick<ParsedCsv, "drafts" | "errors" | "warnings" | "undatedContactCount"> {
-  const result: ReturnType<typeof readRows> = {
+function readRows(rows: DatedRow[], columns: CsvColumns, readRow: RowReader): RowsResult {
+  const result: RowsResult = {
     drafts: [],
     errors: [],
     warnings: [],
@@ -119,8 +117,11 @@ function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult
   const detectedOrders = detectDateOrders(unorderedDates);
   const getFileOrder = (date: UnorderedDate): DateOrder | null =>
     detectedOrders.get(date.separator) ?? columns.declaredDateOrder;
-  const openDates = unorderedDates.filter((date) => !getFileOrder(date) && dependsOnOrder(date));
-  const example = openDates.find((date) => listValidOrders(date).length > 1) ?? openDates[0];
+  const ambiguousDates = unorderedDates.filter(
+    (date) => !getFileOrder(date) && dependsOnOrder(date),
+  );
+  const example =
+    ambiguousDates.find((date) => listValidOrders(date).length > 1) ?? ambiguousDates[0];
   if (example && !options.dateOrder) {
     return { status: "ambiguousDateOrder", example: example.text, numbers: example.numbers };
   }

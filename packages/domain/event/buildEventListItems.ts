@@ -1,3 +1,4 @@
+import type { CalendarMonth } from "../calendar/calendarMonth";
 import type { EventOccurrence } from "./listUpcomingEvents";
 
 /** Events this close are listed together and highlighted. */
@@ -6,7 +7,7 @@ export const NEAR_DAY_COUNT = 7;
 /** A header with a null `month` heads the events of the next 7 days. */
 export type EventListItem =
   | { type: "card"; occurrence: EventOccurrence; isNearest: boolean; isOnlyCard: boolean }
-  | { type: "header"; month: { year: number; month: number } | null }
+  | { type: "header"; month: CalendarMonth | null }
   | { type: "row"; occurrence: EventOccurrence; isFirst: boolean; isLast: boolean };
 
 function getSectionKey({ daysLeft, date }: EventOccurrence): number {

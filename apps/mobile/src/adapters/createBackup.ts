@@ -1,4 +1,4 @@
-import type { Backup, BackupFailure } from "@candleday/platform";
+import type { Backup, BackupFailure, FailedBackupResult } from "@candleday/platform";
 
 import { ICloudBackupModule } from "../../modules/icloud-backup";
 
@@ -9,7 +9,7 @@ const FAILURE_BY_ERROR_CODE: Record<string, BackupFailure> = {
   ERR_ICLOUD_DOWNLOADING: "downloading",
 };
 
-function toFailedResult(error: { code?: string }): { status: "failed"; reason: BackupFailure } {
+function toFailedResult(error: { code?: string }): FailedBackupResult {
   return { status: "failed", reason: FAILURE_BY_ERROR_CODE[error.code ?? ""] ?? "ioError" };
 }
 

@@ -4,7 +4,7 @@ import { parseBackup } from "@candleday/domain/backup/parseBackup";
 import { formatEventsCsv } from "@candleday/domain/csv/formatEventsCsv";
 import { formatIsoDate } from "@candleday/domain/date/calendarDate";
 import { MAX_FILE_BYTE_COUNT } from "@candleday/domain/import/importFile";
-import type { Backup, BackupFailure, SharedFile } from "@candleday/platform";
+import type { Backup, BackupReadResult, FailedBackupResult, SharedFile } from "@candleday/platform";
 
 import type { AppContext } from "../runtime/AppContext";
 import { getIsoNow } from "../utils/clock";
@@ -16,7 +16,7 @@ export type ExportFormat = "csv" | "backup";
 type CloudExportResult =
   | { status: "written"; eventCount: number }
   | { status: "cancelled" | "empty" }
-  | { status: "failed"; reason: BackupFailure };
+  | FailedBackupResult;
 
 function isExportEmpty({ dataStore }: AppContext, format: ExportFormat): boolean {
   const { events, tags, wishes } = dataStore.getState();
@@ -48,7 +48,7 @@ export async function shareExportFile(
 
 function getExportRisk(
   { dataStore, deviceStore }: AppContext,
-  existing: Awaited<ReturnType<Backup["read"]>>,
+  existing: BackupReadResult,
 ): OverwriteRisk | null {
   if (existing.status === "failed") {
     return existing.reason === "notFound" ? null : { type: "unreadable" };

@@ -1,12 +1,12 @@
 import { useCallback } from "react";
 
 import { type BackupParseResult, parseBackup } from "@candleday/domain/backup/parseBackup";
-import type { BackupFailure } from "@candleday/platform";
+import type { FailedBackupResult } from "@candleday/platform";
 
 import { useAppContext } from "../../runtime/useAppContext";
 import { type DeferredResult, useDeferredResult } from "../transfer/useDeferredResult";
 
-type CloudBackupResult = BackupParseResult | { status: "failed"; reason: BackupFailure };
+type CloudBackupResult = BackupParseResult | FailedBackupResult;
 
 /** Reads and validates the backup in iCloud, once per mount. */
 export function useCloudBackup(): DeferredResult<CloudBackupResult> {
