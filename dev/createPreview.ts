@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Settings } from "@candleday/domain/settings/settings";
 import { writeOnboardingCompleted } from "@candleday/mobile/src/repositories/preferenceRepository";
+import { deleteUserData } from "@candleday/mobile/src/repositories/userDataRepository";
 import { createRuntime, type Runtime } from "@candleday/mobile/src/runtime/createRuntime";
 import { addEvents } from "@candleday/mobile/src/stores/eventActions";
 import { updateSettings } from "@candleday/mobile/src/stores/settingsActions";
@@ -65,11 +66,10 @@ export function createPreview(): Preview {
     },
     async eraseApp() {
       const { database } = await loadContext();
-      await database.runTransaction((sql) =>
-        sql.execute(
-          "DELETE FROM events; DELETE FROM tags; DELETE FROM wishes; DELETE FROM settings",
-        ),
-      );
+      await database.runTransaction(async (sql) => {
+        await deleteUserData(sql);
+        await sql.execute("DELETE FROM settings");
+      });
       localStorage.clear();
       location.reload();
     },

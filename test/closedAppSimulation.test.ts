@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { addDays } from "@candleday/domain/date/calendarDate";
+import { addDays, MILLISECONDS_PER_DAY } from "@candleday/domain/date/calendarDate";
 import { getLocalDateTime } from "@candleday/domain/date/getLocalDateTime";
 import { formatIsoDateTime, parseIsoTime } from "@candleday/domain/date/localDateTime";
 import { getOccurrenceDate } from "@candleday/domain/event/getNextOccurrence";
@@ -13,7 +13,6 @@ import { createTestContext } from "./createTestServices";
 const START = "2027-03-14T08:00";
 const END = "2030-03-14T08:00";
 const TIME_ZONE = "America/Santiago";
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 function listExpectedReminders(events) {
   return events.flatMap((event) =>

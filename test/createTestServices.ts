@@ -4,12 +4,14 @@ import type { NotificationPermission, Services } from "@candleday/platform";
 import { createRuntime } from "../apps/mobile/src/runtime/createRuntime";
 import { addEvents } from "../apps/mobile/src/stores/eventActions";
 import { buildDraft } from "./buildEvent";
+import { createFakeBackup } from "./fakes/createFakeBackup";
 import { createFakeClock } from "./fakes/createFakeClock";
+import { createFakeContactsReader } from "./fakes/createFakeContactsReader";
+import { createFakeFileExchange } from "./fakes/createFakeFileExchange";
 import { createFakeSoundPlayer } from "./fakes/createFakeSoundPlayer";
 import { createFakeStorage } from "./fakes/createFakeStorage";
 import { createFakes, type Fakes } from "./fakes/createFakes";
 import { createTestDatabase, type TestDatabase } from "./fakes/createTestDatabase";
-import { createTransferFakes } from "./fakes/createTransferFakes";
 
 type ServiceOptions = {
   /** "YYYY-MM-DDTHH:mm" in `timeZone`. */
@@ -34,7 +36,9 @@ export function createTestServices({
   fakes.notifier.store.setState({ permission });
   return {
     ...fakes,
-    ...createTransferFakes(),
+    contacts: createFakeContactsReader(),
+    files: createFakeFileExchange(),
+    backup: createFakeBackup(),
     database,
     openDatabase: async () => database,
     storage: createFakeStorage(),

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
+import { MILLISECONDS_PER_DAY } from "@candleday/domain/date/calendarDate";
 import { getTimestamp } from "@candleday/domain/date/getTimestamp";
 import { formatIsoDateTime, parseIsoDateTime } from "@candleday/domain/date/localDateTime";
 import { getLocalNow } from "@candleday/mobile/src/utils/clock";
@@ -8,7 +9,6 @@ import { getLocalNow } from "@candleday/mobile/src/utils/clock";
 import type { Preview } from "../createPreview";
 import { PanelButton, PanelSection, PanelSelect } from "./PanelControls";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const TIME_ZONES = ["America/Los_Angeles", "America/Santiago", "Europe/Berlin", "Asia/Tokyo"];
 
 export function ClockSection({ preview }: { preview: Preview }): ReactElement {

@@ -5,14 +5,21 @@ import { createSoundPlayer } from "@candleday/mobile/src/adapters/createSoundPla
 import { openDatabase } from "@candleday/mobile/src/adapters/openDatabase";
 import type { Services } from "@candleday/platform";
 
+import { createFakeBackup, type FakeBackup } from "../../test/fakes/createFakeBackup";
 import { createFakeClock } from "../../test/fakes/createFakeClock";
+import {
+  createFakeContactsReader,
+  type FakeContactsReader,
+} from "../../test/fakes/createFakeContactsReader";
 import { createFakes, type Fakes } from "../../test/fakes/createFakes";
+import { SAMPLE_CONTACTS } from "../sampleData/sampleContacts";
 import { BrowserTimePicker } from "./BrowserTimePicker";
-import { createTransferStandIns, type TransferStandIns } from "./createTransferStandIns";
+import { createBrowserFileExchange } from "./createBrowserFileExchange";
+import { createDirectoryContainer } from "./createDirectoryContainer";
 
-export type StandIns = Fakes &
-  TransferStandIns &
-  Omit<Services, keyof Fakes | keyof TransferStandIns>;
+type ControllableServices = Fakes & { contacts: FakeContactsReader; backup: FakeBackup };
+
+export type StandIns = ControllableServices & Omit<Services, keyof ControllableServices>;
 
 /** Keeps the state of the simulated phone over a page reload. */
 function persistStore<State>(key: string, store: StoreApi<State>): void {
@@ -25,9 +32,13 @@ export function createStandIns(): StandIns {
   const fakes = createFakes(clock);
   persistStore("preview.clock", clock.store);
   persistStore("preview.notifier", fakes.notifier.store);
+  const contacts = createFakeContactsReader();
+  contacts.store.setState({ contacts: SAMPLE_CONTACTS });
   return {
     ...fakes,
-    ...createTransferStandIns(),
+    contacts,
+    files: createBrowserFileExchange(),
+    backup: createFakeBackup(createDirectoryContainer()),
     TimePicker: BrowserTimePicker,
     // These three libraries run in a browser, so the preview uses the app's own adapters.
     openDatabase,

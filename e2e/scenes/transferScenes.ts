@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import type { Page } from "playwright-core";
 
+import { buildLargeCsv } from "../../test/buildLargeCsv";
 import type { CloudStatus } from "../../test/fakes/createFakeBackup";
 import type { FakeContactsState } from "../../test/fakes/createFakeContactsReader";
 import { clickControl, fillField, scrollScreen } from "../helpers/actions";
@@ -26,14 +27,6 @@ Ida and Owen,4 August 2018
 Lena Brandt,1992-01-08,07700 900101`;
 
 const AMBIGUOUS_CSV = "Name,Birthday,Age\nMira Vale,03/04/1995,31\nTomas Reed,05/06/85,41";
-
-function buildLargeCsv(rowCount: number): string {
-  const rows = Array.from(
-    { length: rowCount },
-    (_, index) => `Guest ${index + 1},${(index % 28) + 1} May`,
-  );
-  return ["Name,Birthday", ...rows].join("\n");
-}
 
 function createContactsScene(
   name: string,

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { MAX_FILE_BYTE_COUNT } from "@candleday/domain/import/importFile";
 
 import { deleteEvents } from "../../apps/mobile/src/stores/eventActions";
+import { buildLargeCsv } from "../buildLargeCsv";
 import { listPendingReminders } from "../createTestServices";
 import { CSV_HEADER } from "../parseCsvText";
 import { flushUpdates, getOpenDialog, openTab, pressControl, renderApp } from "../renderApp";
@@ -14,13 +15,6 @@ async function openPreview(contents, appOptions) {
   const app = await renderApp(appOptions);
   await pickFile(app, contents);
   return app;
-}
-
-function buildLargeCsv(rowCount) {
-  return [
-    "Name,Birthday",
-    ...Array.from({ length: rowCount }, (_, index) => `Guest ${index},9 May`),
-  ].join("\n");
 }
 
 function listPortableFields(app) {

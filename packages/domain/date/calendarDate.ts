@@ -6,7 +6,7 @@ dayjs.extend(utc);
 /** A date without a time zone. `month` is 1 to 12. */
 export type CalendarDate = { year: number; month: number; day: number };
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 // UTC has no DST, so every day is 24 hours long whatever the device's zone.
 function toUtcMidnight({ year, month, day }: CalendarDate): Dayjs {

@@ -1,7 +1,6 @@
+import { MILLISECONDS_PER_DAY } from "./calendarDate";
 import { getLocalDateTime } from "./getLocalDateTime";
-import { type LocalDateTime, MINUTES_PER_DAY } from "./localDateTime";
-
-const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * 60_000;
+import type { LocalDateTime } from "./localDateTime";
 
 function getUtcTimestamp({ year, month, day, hour, minute }: LocalDateTime): number {
   return Date.UTC(year, month - 1, day, hour, minute);

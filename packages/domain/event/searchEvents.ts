@@ -1,5 +1,5 @@
 import type { Tag } from "../tag/tag";
-import { foldForSearch } from "../text/foldForSearch";
+import { foldForSearch, listSearchWords } from "../text/foldForSearch";
 import type { EventOccurrence } from "./listUpcomingEvents";
 
 /** The folded title, note and tag names of each occurrence, in list order. */
@@ -21,7 +21,7 @@ export function buildSearchIndex(
 /** Returns the occurrences that contain every word of `query`, in any order. */
 export function searchEvents(index: SearchIndex, query: string): EventOccurrence[] {
   let matches = index;
-  for (const word of foldForSearch(query).split(/\s+/)) {
+  for (const word of listSearchWords(query)) {
     matches = matches.filter(({ text }) => text.includes(word));
   }
   return matches.map(({ occurrence }) => occurrence);

@@ -23,3 +23,8 @@ export function foldForSearch(text: string): string {
     .replace(COMBINING_ACCENTS, "")
     .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
 }
+
+/** Returns the folded words of `query`. A text matches when it contains every one. */
+export function listSearchWords(query: string): string[] {
+  return foldForSearch(query).split(/\s+/);
+}

@@ -3,6 +3,7 @@ import { getContactsAsync } from "expo-contacts/legacy";
 import { Platform } from "react-native";
 import { describe, expect, test, vi } from "vitest";
 
+import { createFakeClock } from "../../../../test/fakes/createFakeClock";
 import { createContactsReader } from "./createContactsReader";
 
 vi.mock("expo-contacts", () => ({
@@ -23,7 +24,7 @@ vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
 
 function createReader(platform) {
   Platform.OS = platform;
-  return createContactsReader();
+  return createContactsReader(createFakeClock(() => Date.parse("2027-03-14"), "UTC"));
 }
 
 test.each([
@@ -77,6 +78,8 @@ describe("on Android", () => {
   test.each([
     ["1985-01-02", { day: 2, month: 1, year: 1985 }],
     ["1970-12-24", { day: 24, month: 12, year: 1970 }],
+    ["24.12.27", { day: 24, month: 12, year: 2027 }],
+    ["24.12.28", { day: 24, month: 12, year: 1928 }],
     ["--12-24", { day: 24, month: 12, year: null }],
     ["--02-29", { day: 29, month: 2, year: null }],
     ["spring", null],

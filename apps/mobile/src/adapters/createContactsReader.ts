@@ -4,7 +4,9 @@ import { Platform } from "react-native";
 
 import type { DeviceContact } from "@candleday/domain/contact/contact";
 import { parseContactDate } from "@candleday/domain/contact/parseContactDate";
-import type { ContactsReader } from "@candleday/platform";
+import type { Clock, ContactsReader } from "@candleday/platform";
+
+import { getLocalNow } from "../utils/clock";
 
 /** The legacy API returns this on Android, though its types omit it. */
 type RawDates = { rawDates?: { type: string | null; value: string | null }[] };
@@ -31,9 +33,9 @@ async function readIosContacts(): Promise<DeviceContact[]> {
  * On Android the current API rejects the whole query when one stored date is malformed, and the
  * legacy API's own `birthday` turns "--02-29" into 1 March. So the stored text is parsed here.
  */
-async function readAndroidContacts(): Promise<DeviceContact[]> {
+async function readAndroidContacts(clock: Clock): Promise<DeviceContact[]> {
   const { data } = await getContactsAsync({ fields: [Fields.Birthday, Fields.PhoneNumbers] });
-  const currentYear = new Date().getFullYear();
+  const currentYear = getLocalNow(clock).year;
   return data.map((contact) => {
     // Linked accounts can each store a birthday.
     const birthdays = ((contact as RawDates).rawDates ?? [])
@@ -48,7 +50,7 @@ async function readAndroidContacts(): Promise<DeviceContact[]> {
   });
 }
 
-export function createContactsReader(): ContactsReader {
+export function createContactsReader(clock: Clock): ContactsReader {
   const isIos = Platform.OS === "ios";
   return {
     hasUniqueContactIds: isIos,
@@ -60,6 +62,6 @@ export function createContactsReader(): ContactsReader {
     async presentAccessPicker() {
       await Contact.presentAccessPicker();
     },
-    readContacts: isIos ? readIosContacts : readAndroidContacts,
+    readContacts: isIos ? readIosContacts : () => readAndroidContacts(clock),
   };
 }

@@ -31,7 +31,7 @@ export function createNativeServices(): Services {
     dialogs: createDialogs(),
     TimePicker: NativeTimePicker,
     messenger: createMessenger(),
-    contacts: createContactsReader(),
+    contacts: createContactsReader(clock),
     files: createFileExchange(),
     deepLinks: createDeepLinks(),
     backup: createBackup(),

@@ -1,4 +1,4 @@
-import { FONT_SCALES, type FontScale } from "@candleday/domain/settings/settings";
+import { DEFAULT_SETTINGS, FONT_SCALES, type FontScale } from "@candleday/domain/settings/settings";
 import type { KeyValueStorage } from "@candleday/platform";
 
 import { logError } from "../utils/logError";
@@ -34,7 +34,7 @@ export function writeOnboardingCompleted(storage: KeyValueStorage): Promise<void
 /** The settings row is authoritative; this copy serves screens shown without the database. */
 export async function readCachedFontScale(storage: KeyValueStorage): Promise<FontScale> {
   const storedValue = await readPreference(storage, "fontScale");
-  return FONT_SCALES.find((fontScale) => fontScale === storedValue) ?? "m";
+  return FONT_SCALES.find((fontScale) => fontScale === storedValue) ?? DEFAULT_SETTINGS.fontScale;
 }
 
 export function writeCachedFontScale(

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 
 import type { ContactBirthday } from "@candleday/domain/contact/listContactBirthdays";
-import { foldForSearch } from "@candleday/domain/text/foldForSearch";
+import { foldForSearch, listSearchWords } from "@candleday/domain/text/foldForSearch";
 
 export type ContactItem = {
   birthday: ContactBirthday;
@@ -43,7 +43,7 @@ export function useContactSelection(
     [birthdays, addedIds, deselectedIds],
   );
   const items = useMemo(() => {
-    const words = foldForSearch(query).split(/\s+/);
+    const words = listSearchWords(query);
     return allItems.filter((_, index) => words.every((word) => searchTexts[index]?.includes(word)));
   }, [allItems, searchTexts, query]);
   const selectedBirthdays = useMemo(
