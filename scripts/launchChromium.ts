@@ -5,7 +5,7 @@ import { type Browser, chromium } from "playwright-core";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-function findOnPath(): string | undefined {
+function findChromiumExecutable(): string | undefined {
   const searchPath: string = process.env.PATH ?? "";
   return searchPath
     .split(delimiter)
@@ -14,7 +14,7 @@ function findOnPath(): string | undefined {
 }
 
 export function launchChromium(): Promise<Browser> {
-  const executablePath = process.env.CHROMIUM_PATH || findOnPath();
+  const executablePath = process.env.CHROMIUM_PATH || findChromiumExecutable();
   if (!executablePath) throw new Error("Chromium is not on PATH, and CHROMIUM_PATH is not set");
   return chromium.launch({ executablePath });
 }

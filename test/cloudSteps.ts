@@ -10,7 +10,7 @@ export const OLD_EVENTS = [
 export const EXPORT_ROW = /^Export to iCloud/;
 
 /** Returns the backup that another phone wrote two days earlier, and that phone's data. */
-export async function exportOldPhone(events = OLD_EVENTS) {
+export async function createOldDeviceBackup(events = OLD_EVENTS) {
   const context = await createTestContext({ events, now: "2027-03-12T18:04" });
   await addWish(context, { occasion: "general", text: "Cheers" });
   await exportToCloud(context, context.services.backup, async () => true);
@@ -21,7 +21,7 @@ export async function exportOldPhone(events = OLD_EVENTS) {
 }
 
 export async function renderAppWithBackup(events, oldEvents) {
-  const { json } = await exportOldPhone(oldEvents);
+  const { json } = await createOldDeviceBackup(oldEvents);
   const app = await renderApp({ events });
   await app.backup.container.writeFile(json);
   return { ...app, json };

@@ -17,6 +17,7 @@ export async function flushUpdates() {
 
 /** Renders the real App on `services`, replacing one that is running: a cold start. */
 export async function launchApp(services) {
+  // `isDetached` exists only on the placeholder that `screen` holds while nothing is rendered.
   if (screen.isDetached === undefined) screen.unmount();
   const runtime = createRuntime({ ...services, TimePicker: FakeTimePicker });
   const handleReady = jest.fn();

@@ -27,30 +27,30 @@ const SYNTAX_FRAGMENTS = [
   '="a"',
 ];
 
-const fragment = fc.oneof(
+const fragmentArbitrary = fc.oneof(
   fc.constantFrom(...SYNTAX_FRAGMENTS),
   fc.string({ unit: "binary", minLength: 1, maxLength: 1 }),
   fc.constantFrom("a", "ß", "я", "日", "ع", "🎂"),
 );
-const text = fc.string({ unit: fragment, maxLength: 10 }).map(normalizeText);
-const nonEmptyText = text.filter((value) => value !== "");
-const timestamp = fc
+const textArbitrary = fc.string({ unit: fragmentArbitrary, maxLength: 10 }).map(normalizeText);
+const nonEmptyTextArbitrary = textArbitrary.filter((value) => value !== "");
+const timestampArbitrary = fc
   .date({ min: new Date("2020-01-01"), max: new Date("2027-01-01"), noInvalidDate: true })
   .map((date) => date.toISOString());
 
-const tags = fc.uniqueArray(
+const tagsArbitrary = fc.uniqueArray(
   fc.record({
     id: fc.uuid(),
-    name: nonEmptyText.filter((name) => !name.includes("|")),
+    name: nonEmptyTextArbitrary.filter((name) => !name.includes("|")),
     color: fc.constantFrom(...Object.values(TAG_COLORS)),
   }),
   { selector: (tag) => foldCase(tag.name), maxLength: 4 },
 );
 
-const wish = fc.record({
+const wishArbitrary = fc.record({
   id: fc.uuid(),
   occasion: fc.constantFrom(...WISH_OCCASIONS),
-  text: nonEmptyText,
+  text: nonEmptyTextArbitrary,
   builtIn: fc.constant(false),
 });
 
@@ -58,12 +58,12 @@ function createEventArbitrary(tagIds: string[]) {
   return fc
     .record({
       id: fc.uuid(),
-      title: nonEmptyText,
+      title: nonEmptyTextArbitrary,
       kind: fc.constantFrom(...EVENT_KINDS),
       day: fc.integer({ min: 1, max: 31 }),
       month: fc.integer({ min: 1, max: 12 }),
       year: fc.option(fc.integer({ min: 1900, max: 2027 })),
-      note: text,
+      note: textArbitrary,
       phone: fc.constantFrom(
         null,
         "+79001234567",
@@ -73,11 +73,11 @@ function createEventArbitrary(tagIds: string[]) {
       ),
       reminderOffsets: fc.subarray([...REMINDER_OFFSETS]),
       reminderTime: fc.stringMatching(/^([01]\d|2[0-3]):[0-5]\d$/),
-      customNotificationText: fc.option(nonEmptyText),
+      customNotificationText: fc.option(nonEmptyTextArbitrary),
       tagIds: fc.shuffledSubarray(tagIds),
       contactId: fc.option(fc.uuid()),
-      createdAt: timestamp,
-      updatedAt: timestamp,
+      createdAt: timestampArbitrary,
+      updatedAt: timestampArbitrary,
     })
     .filter(({ day, month }) => isExistingDate(day, month));
 }
@@ -87,29 +87,29 @@ function createRecordsArbitrary<T extends { id: string }>(record: fc.Arbitrary<T
 }
 
 /** Valid events, tags and wishes whose text is rich in CSV, JSON and formula syntax. */
-export const userDataArbitrary = tags
+export const userDataArbitrary = tagsArbitrary
   .filter((values) => new Set(values.map(({ id }) => id)).size === values.length)
   .chain((values) =>
     fc.record({
       tags: fc.constant(values),
       events: createRecordsArbitrary(createEventArbitrary(values.map(({ id }) => id))),
-      wishes: createRecordsArbitrary(wish),
+      wishes: createRecordsArbitrary(wishArbitrary),
     }),
   );
 
 /** Replaces, inserts and deletes bytes of `bytes`, and may truncate the result. */
 export function createMutationArbitrary(bytes: Uint8Array) {
-  const edit = fc.record({
+  const editArbitrary = fc.record({
     index: fc.nat(bytes.length),
     deleteCount: fc.nat(6),
     inserted: fc.oneof(
       fc.uint8Array({ maxLength: 3 }),
-      fragment.map((value) => new TextEncoder().encode(value)),
+      fragmentArbitrary.map((value) => new TextEncoder().encode(value)),
     ),
   });
   return fc
     .tuple(
-      fc.array(edit, { minLength: 1, maxLength: 4 }),
+      fc.array(editArbitrary, { minLength: 1, maxLength: 4 }),
       fc.option(fc.nat(bytes.length), { freq: 2 }),
     )
     .map(([edits, length]) => {

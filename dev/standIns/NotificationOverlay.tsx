@@ -11,7 +11,7 @@ export function NotificationOverlay({ notifier }: { notifier: FakeNotifier }): R
   if (!notification) return null;
 
   const dismissNotifications = (): void => notifier.store.setState({ deliveredNotifications: [] });
-  const respondWith = (action: NotificationResponse["action"]): void => {
+  const sendResponse = (action: NotificationResponse["action"]): void => {
     dismissNotifications();
     notifier.tapNotification(notification.id, action);
   };
@@ -21,11 +21,11 @@ export function NotificationOverlay({ notifier }: { notifier: FakeNotifier }): R
       <strong>{notification.title}</strong>
       <p>{notification.body}</p>
       <div className="actions">
-        <button type="button" onClick={() => respondWith("open")}>
+        <button type="button" onClick={() => sendResponse("open")}>
           Open
         </button>
         {notification.hasGreetingAction && (
-          <button type="button" onClick={() => respondWith("sendGreeting")}>
+          <button type="button" onClick={() => sendResponse("sendGreeting")}>
             Send greeting
           </button>
         )}

@@ -25,7 +25,7 @@ function addReverb(samples: Float64Array): Float64Array {
   return output;
 }
 
-function fadeOut(samples: Float64Array): Float64Array {
+function applyFadeOut(samples: Float64Array): Float64Array {
   const fadeLength = FADE_OUT_SECONDS * SAMPLE_RATE;
   return samples.map(
     (sample, index) => sample * getFadeGain((samples.length - 1 - index) / fadeLength),
@@ -41,5 +41,5 @@ export function renderSound({ durationSeconds, voices }: Composition): Float64Ar
   const samples = new Float64Array(Math.round(durationSeconds * SAMPLE_RATE)).map((_, index) =>
     voices.reduce((sum, voice) => sum + voice(index / SAMPLE_RATE), 0),
   );
-  return normalizeLoudness(fadeOut(addReverb(samples)));
+  return normalizeLoudness(applyFadeOut(addReverb(samples)));
 }

@@ -33,9 +33,13 @@ function measureDiscontinuity(samples) {
   return getPeak(filtered);
 }
 
+function getDotProduct(left, right) {
+  return left.reduce((sum, sample, index) => sum + sample * (right[index] ?? 0), 0);
+}
+
 function getCorrelation(left, right) {
-  const multiply = (a, b) => a.reduce((sum, sample, index) => sum + sample * (b[index] ?? 0), 0);
-  return Math.abs(multiply(left, right)) / Math.sqrt(multiply(left, left) * multiply(right, right));
+  const normProduct = Math.sqrt(getDotProduct(left, left) * getDotProduct(right, right));
+  return Math.abs(getDotProduct(left, right)) / normProduct;
 }
 
 test("a full-scale 997 Hz sine measures -3.01 LUFS, as BS.1770 specifies", () => {

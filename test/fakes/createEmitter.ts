@@ -5,18 +5,18 @@ type Emitter<Value> = {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
 };
 
-/** Holds a value emitted before anyone subscribes, as the OS does for a cold start. */
+/** Buffers a value emitted before the first subscription, as the OS does for a cold start. */
 export function createEmitter<Value>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
-  const heldValues: Value[] = [];
+  const bufferedValues: Value[] = [];
   return {
     emit(value) {
-      if (listeners.size === 0) heldValues.push(value);
+      if (listeners.size === 0) bufferedValues.push(value);
       for (const listener of listeners) listener(value);
     },
     subscribe(listener) {
       listeners.add(listener);
-      for (const value of heldValues.splice(0)) listener(value);
+      for (const value of bufferedValues.splice(0)) listener(value);
       return () => listeners.delete(listener);
     },
   };

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  createOldDeviceBackup,
   EXPORT_ROW,
-  exportOldPhone,
   OLD_EVENTS,
   readBackupTitles,
   renderAppWithBackup,
@@ -96,7 +96,7 @@ describe("import from iCloud", () => {
 
 describe("a change of phone", () => {
   test("onboarding restores everything from iCloud", async () => {
-    const { json, data } = await exportOldPhone();
+    const { json, data } = await createOldDeviceBackup();
     const services = createTestServices();
     await services.backup.container.writeFile(json);
     const runtime = await launchApp(services);

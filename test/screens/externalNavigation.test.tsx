@@ -19,7 +19,7 @@ function deliverReminder({ clock, notifier }) {
   return notifier.deliverDueNotifications()[0];
 }
 
-async function runExternally(action) {
+async function emitPlatformEvent(action) {
   act(action);
   await flushUpdates();
 }
@@ -31,7 +31,7 @@ function queryDetails() {
 describe("notifications", () => {
   test("a tap opens Event details", async () => {
     const app = await renderApp({ events: [EVENT] });
-    await runExternally(() => app.notifier.tapNotification(deliverReminder(app).id));
+    await emitPlatformEvent(() => app.notifier.tapNotification(deliverReminder(app).id));
     expect(queryDetails()).toBeOnTheScreen();
   });
 
@@ -57,7 +57,7 @@ describe("notifications", () => {
   test("a tap on a reschedule prompt leaves the list open", async () => {
     const app = await renderApp({ events: [EVENT] });
     const promptId = (await app.notifier.pending()).at(-1);
-    await runExternally(() => app.notifier.tapNotification(promptId));
+    await emitPlatformEvent(() => app.notifier.tapNotification(promptId));
     expect(screen.getByRole("heading", { name: "Events" })).toBeOnTheScreen();
   });
 });
@@ -65,7 +65,9 @@ describe("notifications", () => {
 describe("deep links", () => {
   test("a link opens Event details", async () => {
     const app = await renderApp({ events: [EVENT] });
-    await runExternally(() => app.deepLinks.openUrl(createEventUrl(app.getData().events[0].id)));
+    await emitPlatformEvent(() =>
+      app.deepLinks.openUrl(createEventUrl(app.getData().events[0].id)),
+    );
     expect(queryDetails()).toBeOnTheScreen();
   });
 
@@ -82,7 +84,7 @@ describe("deep links", () => {
     "candleday://event/",
   ])("an unknown or malformed id shows not found, with the list beneath (%#)", async (url) => {
     const app = await renderApp({ events: [EVENT] });
-    await runExternally(() => app.deepLinks.openUrl(url));
+    await emitPlatformEvent(() => app.deepLinks.openUrl(url));
     await pressControl("Back to events");
     expect(screen.getByRole("button", { name: /^Mira Vale/ })).toBeOnTheScreen();
   });
@@ -91,7 +93,9 @@ describe("deep links", () => {
     const app = await renderApp({ events: [EVENT] });
     await pressControl("Add event");
     await typeText("Title", "Half typed");
-    await runExternally(() => app.deepLinks.openUrl(createEventUrl(app.getData().events[0].id)));
+    await emitPlatformEvent(() =>
+      app.deepLinks.openUrl(createEventUrl(app.getData().events[0].id)),
+    );
     await answerDialog(app, "Discard");
     expect(queryDetails()).toBeOnTheScreen();
   });

@@ -22,7 +22,7 @@ type AppProps = {
 };
 
 export function App({ runtime, onReady }: AppProps): ReactElement {
-  const { state, retry } = useStartup(runtime);
+  const { state, retryStartup } = useStartup(runtime);
   const [isFontLoaded, fontError] = useFonts({ [SERIF_FONT]: Lora_600SemiBold });
   const isReady = state.status !== "loading" && (isFontLoaded || fontError !== null);
 
@@ -39,12 +39,12 @@ export function App({ runtime, onReady }: AppProps): ReactElement {
             <LoadedApp
               context={state.context}
               isFirstLaunch={state.isFirstLaunch}
-              onRecover={retry}
+              onRecover={retryStartup}
             />
           )}
           {isReady && state.status === "failed" && (
             <ThemeProvider fontScale={state.fontScale}>
-              <StartupErrorScreen isNewerSchema={state.isNewerSchema} onRetry={retry} />
+              <StartupErrorScreen isNewerSchema={state.isNewerSchema} onRetry={retryStartup} />
             </ThemeProvider>
           )}
         </KeyboardProvider>

@@ -13,7 +13,8 @@ export type ContactBirthday = EventDate & {
 };
 
 type ListOptions = {
-  currentYear: number /** For a contact without a name. */;
+  currentYear: number;
+  /** The title of a contact with neither a name nor a phone number. */
   fallbackTitle: string;
 };
 

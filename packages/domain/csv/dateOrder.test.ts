@@ -10,8 +10,8 @@ describe("the order of day and month", () => {
   it.each([
     ["25/12/1985", { day: 3, month: 4 }],
     ["12/25/1985", { day: 4, month: 3 }],
-  ])("follows from %s in the same file", (proof, expected) => {
-    const { drafts } = parseCsvLines([buildFile("03/04/1995", proof)]);
+  ])("follows from %s in the same file", (unambiguousDate, expected) => {
+    const { drafts } = parseCsvLines([buildFile("03/04/1995", unambiguousDate)]);
 
     expect(drafts).toMatchObject([expected, { day: 25, month: 12 }]);
   });

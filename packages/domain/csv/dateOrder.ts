@@ -23,8 +23,8 @@ export function listValidOrders(date: UnorderedDate): DateOrder[] {
 }
 
 /**
- * Returns the order that the values prove, per separator: "24.12.1970" says nothing about
- * "03/04/1995", which may have another author. Values that contradict each other prove nothing.
+ * Returns the order that the values imply, per separator: "24.12.1970" does not determine
+ * "03/04/1995", which may have another author. Contradictory values give null.
  */
 export function detectDateOrders(dates: readonly UnorderedDate[]): Map<string, DateOrder | null> {
   const ordersBySeparator = new Map<string, DateOrder | null>();

@@ -20,7 +20,7 @@ function readPersonName(cells: string[], columns: CsvColumns): string {
     .join(" ");
 }
 
-/** Returns "" when the row names nobody. */
+/** Returns "" when every title column of the row is empty. */
 export function readRowTitle(cells: string[], columns: CsvColumns): string {
   return (
     readPersonName(cells, columns) ||

@@ -42,7 +42,7 @@ describe("buildEventListItems", () => {
     );
   }
 
-  function describeItems(occurrences, nearestEventId = occurrences[0].event.id) {
+  function listItemLabels(occurrences, nearestEventId = occurrences[0].event.id) {
     return buildEventListItems(occurrences, nearestEventId).map((item) => {
       if (item.type !== "header") return item.type;
       return item.month ? `${item.month.year}-${item.month.month}` : "next 7 days";
@@ -51,7 +51,7 @@ describe("buildEventListItems", () => {
 
   test("shows today's events as cards, then the next 7 days, then months", () => {
     const occurrences = listOccurrences([14, 3], [14, 3], [21, 3], [22, 3], [13, 3]);
-    expect(describeItems(occurrences)).toEqual([
+    expect(listItemLabels(occurrences)).toEqual([
       "card",
       "card",
       "next 7 days",
@@ -64,11 +64,11 @@ describe("buildEventListItems", () => {
   });
 
   test("shows the nearest event as a card when nothing is today", () => {
-    expect(describeItems(listOccurrences([1, 4], [2, 4]))).toEqual(["card", "2027-4", "row"]);
+    expect(listItemLabels(listOccurrences([1, 4], [2, 4]))).toEqual(["card", "2027-4", "row"]);
   });
 
   test("does not promote a search result to the card", () => {
-    expect(describeItems(listOccurrences([2, 4]), "hidden-event")).toEqual(["2027-4", "row"]);
+    expect(listItemLabels(listOccurrences([2, 4]), "hidden-event")).toEqual(["2027-4", "row"]);
   });
 
   test("marks the first and last row of a section", () => {

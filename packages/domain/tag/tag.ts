@@ -1,7 +1,12 @@
 import { createTextSchema } from "../text/createTextSchema";
 import { foldCase } from "../text/text";
 
-export type Tag = { id: string; name: string /** "#rrggbb". */; color: string };
+export type Tag = {
+  id: string;
+  name: string;
+  /** "#rrggbb". */
+  color: string;
+};
 
 export const MAX_TAG_NAME_LENGTH = 30;
 

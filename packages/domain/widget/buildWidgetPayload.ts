@@ -65,7 +65,7 @@ function listWidgetOccurrences(
 
 /**
  * Lists every occurrence that the widget can show in the next 400 days. The widget cannot run
- * JavaScript, so this keeps it right while the app stays closed.
+ * JavaScript, so this keeps it current while the app stays closed.
  */
 export function buildWidgetPayload(
   events: readonly CalendarEvent[],

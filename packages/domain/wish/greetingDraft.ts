@@ -6,7 +6,7 @@ import type { WishOccasion } from "./wish";
 export type GreetingDraft = {
   name: string;
   text: string;
-  /** `text` with placeholders where the name stands, so that a new name can replace it. */
+  /** `text` with a placeholder for each use of the name, so that a new name can replace it. */
   template: string;
   /** True once the user has typed in `text`. */
   isEdited: boolean;

@@ -29,12 +29,12 @@ async function loadStartupState({ services, loadContext }: Runtime): Promise<Sta
   }
 }
 
-export function useStartup(runtime: Runtime): { state: StartupState; retry: () => void } {
+export function useStartup(runtime: Runtime): { state: StartupState; retryStartup: () => void } {
   const [state, setState] = useState<StartupState>({ status: "loading" });
   const loadState = useCallback(() => {
     setState({ status: "loading" });
     void loadStartupState(runtime).then(setState);
   }, [runtime]);
   useEffect(loadState, [loadState]);
-  return { state, retry: loadState };
+  return { state, retryStartup: loadState };
 }

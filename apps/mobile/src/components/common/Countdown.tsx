@@ -12,6 +12,7 @@ type CountdownProps = { daysLeft: number; isVertical?: boolean };
 export function Countdown({ daysLeft, isVertical = false }: CountdownProps): ReactElement {
   const text = formatDaysLeft(daysLeft);
   const color = daysLeft >= 0 && daysLeft <= NEAR_DAY_COUNT ? "accent" : "mutedForeground";
+  // Splits the translated text at its number; a text without one is emphasized whole.
   const [, prefix, emphasizedText = text, suffix] = /^(.*?) ?(\d+) (.*)$/.exec(text) ?? [];
   const renderWord = (word: string | undefined): ReactElement | null =>
     word ? (

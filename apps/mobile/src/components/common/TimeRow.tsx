@@ -7,7 +7,11 @@ import { formatTime, t } from "@candleday/i18n";
 import { useAppContext, useDeviceLocale } from "../../runtime/useAppContext";
 import { ListRow } from "./ListRow";
 
-type TimeRowProps = { /** "HH:mm". */ value: string; onChange: (value: string) => void };
+type TimeRowProps = {
+  /** "HH:mm". */
+  value: string;
+  onChange: (value: string) => void;
+};
 
 export function TimeRow({ value, onChange }: TimeRowProps): ReactElement {
   const { TimePicker } = useAppContext().services;

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps } from "react-native";
 
-export type TouchableProps = PressableProps & { /** Read by screen readers. */ label: string };
+export type TouchableProps = PressableProps & {
+  /** Read by screen readers. */
+  label: string;
+};
 
 /** The base of every control: it requires a label and dims while pressed. */
 export function Touchable({ label, className = "", ...props }: TouchableProps): ReactElement {

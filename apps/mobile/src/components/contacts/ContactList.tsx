@@ -26,7 +26,7 @@ import { useContactsImport } from "./useContactsImport";
 type ContactListProps = {
   birthdays: ContactBirthday[];
   isLimited: boolean;
-  onWidenAccess: () => void;
+  onRequestMoreAccess: () => void;
 };
 
 function getItemKey({ birthday }: ContactItem): string {
@@ -47,7 +47,7 @@ function NoMatches({ onClear }: { onClear: () => void }): ReactElement {
 export function ContactList({
   birthdays,
   isLimited,
-  onWidenAccess,
+  onRequestMoreAccess,
 }: ContactListProps): ReactElement {
   const navigation = useNavigation();
   const { addedIds, storedEventCount, progress, importBirthdays } = useContactsImport(birthdays);
@@ -77,7 +77,7 @@ export function ContactList({
         <Banner
           icon={UserLock}
           message={t("contacts:limited.banner")}
-          action={{ label: t("contacts:limited.action"), onPress: onWidenAccess }}
+          action={{ label: t("contacts:limited.action"), onPress: onRequestMoreAccess }}
         />
       )}
       {isAllAdded && !isLimited && (

@@ -41,7 +41,7 @@ export const ContactRow = memo(function ContactRow({
           <View className="opacity-30">
             <CheckMark isChecked={false} />
           </View>
-          <DateSummary event={event} remark={t("contacts:alreadyAdded")} />
+          <DateSummary event={event} statusText={t("contacts:alreadyAdded")} />
         </View>
       ) : (
         <Touchable

@@ -30,7 +30,7 @@ function AddManuallyButton({ isPrimary = false }: { isPrimary?: boolean }): Reac
 }
 
 export function ContactsImportScreen(): ReactElement {
-  const { state, loadContacts, openSettings, widenAccess } = useContactBirthdays();
+  const { state, loadContacts, openSettings, requestMoreAccess } = useContactBirthdays();
   switch (state.status) {
     case "asking":
     case "loading":
@@ -68,7 +68,7 @@ export function ContactsImportScreen(): ReactElement {
           <ContactList
             birthdays={state.birthdays}
             isLimited={state.isLimited}
-            onWidenAccess={widenAccess}
+            onRequestMoreAccess={requestMoreAccess}
           />
         );
       }
@@ -81,7 +81,7 @@ export function ContactsImportScreen(): ReactElement {
           }
         >
           {state.isLimited && (
-            <Button label={t("contacts:limited.emptyAction")} onPress={widenAccess} />
+            <Button label={t("contacts:limited.emptyAction")} onPress={requestMoreAccess} />
           )}
           <AddManuallyButton isPrimary={!state.isLimited} />
         </EmptyState>

@@ -17,7 +17,7 @@ type ContactBirthdays = {
   state: ContactsState;
   loadContacts: () => Promise<void>;
   openSettings: () => Promise<void>;
-  widenAccess: () => Promise<void>;
+  requestMoreAccess: () => Promise<void>;
 };
 
 export function useContactBirthdays(): ContactBirthdays {
@@ -59,7 +59,7 @@ export function useContactBirthdays(): ContactBirthdays {
       .catch((error: unknown) => logError("Device.openSystemSettings", error));
   }
 
-  async function widenAccess(): Promise<void> {
+  async function requestMoreAccess(): Promise<void> {
     try {
       await contacts.presentAccessPicker();
       await loadContacts();
@@ -69,5 +69,5 @@ export function useContactBirthdays(): ContactBirthdays {
     }
   }
 
-  return { state, loadContacts, openSettings, widenAccess };
+  return { state, loadContacts, openSettings, requestMoreAccess };
 }

@@ -21,12 +21,12 @@ export function DateOrderQuestion({ question, onAnswer }: DateOrderQuestionProps
     >
       {DATE_ORDERS.map((order) => {
         const date = applyDateOrder({ numbers: question.numbers, year: null }, order);
-        const reading = isExistingDate(date.day, date.month) ? formatDayAndMonth(date) : null;
+        const dateText = isExistingDate(date.day, date.month) ? formatDayAndMonth(date) : null;
         return (
           <Button
             key={order}
             variant="secondary"
-            label={joinDetails([t(`csv:dateOrder.${order}`), reading])}
+            label={joinDetails([t(`csv:dateOrder.${order}`), dateText])}
             onPress={() => onAnswer(order)}
           />
         );

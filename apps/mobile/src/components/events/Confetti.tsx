@@ -23,13 +23,13 @@ type ParticleProps = { index: number; progress: SharedValue<number> };
 
 function Particle({ index, progress }: ParticleProps): ReactElement {
   const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
-  const reach = index % 2 === 0 ? 1 : 0.75;
+  const radiusScale = index % 2 === 0 ? 1 : 0.75;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, progress.value * 8, (1 - progress.value) * 8),
+    opacity: Math.min(1, progress.get() * 8, (1 - progress.get()) * 8),
     transform: [
-      { translateX: Math.cos(angle) * HORIZONTAL_RADIUS * reach * progress.value },
-      { translateY: Math.sin(angle) * VERTICAL_RADIUS * reach * progress.value },
-      { rotate: `${angle + progress.value * 4}rad` },
+      { translateX: Math.cos(angle) * HORIZONTAL_RADIUS * radiusScale * progress.get() },
+      { translateY: Math.sin(angle) * VERTICAL_RADIUS * radiusScale * progress.get() },
+      { rotate: `${angle + progress.get() * 4}rad` },
     ],
   }));
   const backgroundColor = COLORS[index % COLORS.length];

@@ -12,10 +12,10 @@ type SummarizedEvent = Pick<EventFields, "title" | "kind" | "day" | "month" | "y
 
 export const DATE_ROW_CLASS_NAME = "min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5";
 
-type DateSummaryProps = { event: SummarizedEvent; remark?: string };
+type DateSummaryProps = { event: SummarizedEvent; statusText?: string };
 
 /** The avatar, title and whole date of an event that is not stored yet. */
-export function DateSummary({ event, remark }: DateSummaryProps): ReactElement {
+export function DateSummary({ event, statusText }: DateSummaryProps): ReactElement {
   const { isStacked } = useTheme();
   const { title, kind } = event;
   const kindName = kind === "birthday" ? null : t(`kinds.${kind}`);
@@ -26,10 +26,10 @@ export function DateSummary({ event, remark }: DateSummaryProps): ReactElement {
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="secondary" color="mutedForeground">
           {joinDetails([formatDate(event), kindName])}
-          {remark !== undefined && " · "}
-          {remark !== undefined && (
+          {statusText !== undefined && " · "}
+          {statusText !== undefined && (
             <AppText variant="secondaryStrong" color="success">
-              {remark}
+              {statusText}
             </AppText>
           )}
         </AppText>

@@ -7,7 +7,7 @@ import { useTheme } from "../../theme/ThemeProvider";
 import { EmptyState } from "../common/EmptyState";
 import { useAnnouncement } from "../common/useAnnouncement";
 
-/** The indicator is native, so it keeps turning while parsing blocks the JavaScript thread. */
+/** The indicator is native, so it keeps animating while parsing blocks the JavaScript thread. */
 export function LoadingState({ title, message }: { title: string; message: string }): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(title);

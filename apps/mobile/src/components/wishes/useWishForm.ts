@@ -23,6 +23,7 @@ type WishForm = {
 
 export function useWishForm(params: StackParamList["WishEditor"]): WishForm {
   const context = useAppContext();
+  // A snapshot, so that the form keeps its wish while the modal closes after a deletion.
   const [sourceWish] = useState(useWishes().find(({ id }) => id === params.wishId));
   const ownWish = sourceWish?.builtIn ? undefined : sourceWish;
   const initialText = sourceWish?.text ?? "";
