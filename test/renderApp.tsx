@@ -67,3 +67,7 @@ export async function enterForeground({ device }) {
   act(() => device.enterForeground());
   await flushUpdates();
 }
+
+export function listTitles(app) {
+  return app.getData().events.map(({ title }) => title);
+}

@@ -15,7 +15,3 @@ export async function pickFile(app, contents, name = "dates.csv") {
   app.files.setNextFile(name, contents);
   await pressDataRow("Import a file");
 }
-
-export function listTitles(app) {
-  return app.getData().events.map(({ title }) => title);
-}

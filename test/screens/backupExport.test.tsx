@@ -3,8 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { addEvents, deleteEvents } from "../../apps/mobile/src/stores/eventActions";
 import { buildDraft } from "../buildEvent";
 import { EXPORT_ROW, OLD_EVENTS, readBackupTitles, renderAppWithBackup } from "../cloudSteps";
-import { answerDialog, getOpenDialog, openTab, renderApp } from "../renderApp";
-import { listTitles, pressDataRow } from "../transferSteps";
+import { answerDialog, getOpenDialog, listTitles, openTab, renderApp } from "../renderApp";
+import { pressDataRow } from "../transferSteps";
 
 describe("export to iCloud", () => {
   test("Settings says when there has never been a backup", async () => {

@@ -13,17 +13,17 @@ import {
   flushUpdates,
   getOpenDialog,
   launchApp,
+  listTitles,
   openTab,
   pressControl,
   renderApp,
 } from "../renderApp";
-import { listTitles, pickFile, pressAndWait, pressDataRow } from "../transferSteps";
+import { pickFile, pressAndWait, pressDataRow } from "../transferSteps";
 
-async function replaceFromCloud(app) {
+async function startReplace() {
   await pressDataRow("Import from iCloud");
   await pressControl(/^Replace/, "radio");
   await pressControl("Replace");
-  await answerDialog(app, "Replace");
 }
 
 describe("import from iCloud", () => {
@@ -46,12 +46,15 @@ describe("import from iCloud", () => {
     });
   });
 
-  test("Replace names the number of events that it removes, and can be cancelled", async () => {
+  test("Replace names the number of events that it removes", async () => {
     const app = await renderAppWithBackup([{ title: "A" }, { title: "B" }, { title: "C" }]);
-    await pressDataRow("Import from iCloud");
-    await pressControl(/^Replace/, "radio");
-    await pressControl("Replace");
+    await startReplace();
     expect(getOpenDialog(app).title).toBe("Replace 3 events?");
+  });
+
+  test("a cancelled Replace keeps every event", async () => {
+    const app = await renderAppWithBackup([{ title: "A" }, { title: "B" }, { title: "C" }]);
+    await startReplace();
     await answerDialog(app, "Cancel");
     expect(listTitles(app)).toEqual(["A", "B", "C"]);
   });
@@ -63,7 +66,8 @@ describe("import from iCloud", () => {
       month: index < 20 ? 4 : 5,
     }));
     const app = await renderAppWithBackup([{ title: "Removed", day: 20, month: 3 }], oldEvents);
-    await replaceFromCloud(app);
+    await startReplace();
+    await answerDialog(app, "Replace");
     const reminders = listPendingReminders(app);
     expect(reminders).toHaveLength(60);
     expect([reminders[0].fireAt, reminders[59].fireAt]).toEqual([

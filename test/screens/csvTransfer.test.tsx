@@ -6,8 +6,15 @@ import { deleteEvents } from "../../apps/mobile/src/stores/eventActions";
 import { buildLargeCsv } from "../buildLargeCsv";
 import { listPendingReminders } from "../createTestServices";
 import { CSV_HEADER } from "../parseCsvText";
-import { flushUpdates, getOpenDialog, openTab, pressControl, renderApp } from "../renderApp";
-import { listTitles, pickFile, pressAndWait, pressDataRow } from "../transferSteps";
+import {
+  flushUpdates,
+  getOpenDialog,
+  listTitles,
+  openTab,
+  pressControl,
+  renderApp,
+} from "../renderApp";
+import { pickFile, pressAndWait, pressDataRow } from "../transferSteps";
 
 const AMBIGUOUS_CSV = "Name,Birthday\nIda,03/04/95";
 

@@ -133,7 +133,15 @@ test("Keep editing keeps the typed text", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Test Person");
 });
 
-test("Discard closes the editor and creates no inline tag", async () => {
+test("Discard closes the editor", async () => {
+  const app = await renderApp();
+  await fillNewEvent();
+  await pressControl("Cancel");
+  await answerDialog(app, "Discard");
+  expect(screen.queryByLabelText("Title")).toBeNull();
+});
+
+test("Discard stores neither the event nor its new tag", async () => {
   const app = await renderApp();
   await fillNewEvent();
   await pressControl("New tag");
@@ -141,7 +149,6 @@ test("Discard closes the editor and creates no inline tag", async () => {
   await pressControl("Add tag");
   await pressControl("Cancel");
   await answerDialog(app, "Discard");
-  expect(screen.queryByLabelText("Title")).toBeNull();
   expect(app.getData()).toMatchObject({ events: [], tags: [] });
 });
 
@@ -152,15 +159,24 @@ test("Cancel without changes closes the editor without asking", async () => {
   expect(screen.queryByLabelText("Title")).toBeNull();
 });
 
-test("an edit returns to the details and keeps the other fields", async () => {
+async function renameStoredEvent(title) {
+  await pressControl(/^Mira Vale/);
+  await pressControl("Edit");
+  await typeText("Title", title);
+  await pressControl("Save");
+}
+
+test("an edit returns to the details", async () => {
+  await renderApp({ events: [{}] });
+  await renameStoredEvent("Mira Reed");
+  expect(screen.getByRole("heading", { name: "Mira Reed" })).toBeOnTheScreen();
+});
+
+test("an edit keeps the other fields", async () => {
   const app = await renderApp({
     events: [{ phone: "+79001234567", tagNames: ["Family"], note: "Tulips" }],
   });
   const [storedEvent] = app.getData().events;
-  await pressControl(/^Mira Vale/);
-  await pressControl("Edit");
-  await typeText("Title", "Mira Reed");
-  await pressControl("Save");
-  expect(screen.getByRole("heading", { name: "Mira Reed" })).toBeOnTheScreen();
+  await renameStoredEvent("Mira Reed");
   expect(app.getData().events).toEqual([{ ...storedEvent, title: "Mira Reed" }]);
 });

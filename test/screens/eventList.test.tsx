@@ -6,6 +6,7 @@ import {
   enterForeground,
   flushUpdates,
   getOpenDialog,
+  listTitles,
   pressControl,
   renderApp,
   typeText,
@@ -92,7 +93,7 @@ describe("multi-select", () => {
     await pressControl("Select all");
     await pressControl("Delete 1 event");
     await answerDialog(app, "Delete");
-    expect(app.getData().events.map(({ title }) => title)).toEqual(["Wedding", "Priya"]);
+    expect(listTitles(app)).toEqual(["Wedding", "Priya"]);
   });
 
   test("a row that the filter hides leaves the selection", async () => {
@@ -159,6 +160,7 @@ describe("reminder banner", () => {
     const app = await renderApp({ events: [{}] });
     jest.spyOn(app.notifier, "pending").mockRejectedValueOnce(new Error("Injected failure"));
     await enterForeground(app);
+    expect(screen.getByText("Some reminders couldn’t be set.")).toBeOnTheScreen();
     await pressControl("Retry");
     expect(screen.queryByText("Some reminders couldn’t be set.")).toBeNull();
   });

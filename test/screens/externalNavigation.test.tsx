@@ -56,7 +56,8 @@ describe("notifications", () => {
 
   test("a tap on a reschedule prompt leaves the list open", async () => {
     const app = await renderApp({ events: [EVENT] });
-    const promptId = (await app.notifier.pending()).at(-1);
+    const promptId = (await app.notifier.pending()).find((id) => id.startsWith("prompt/"));
+    expect(promptId).toBeDefined();
     await emitPlatformEvent(() => app.notifier.tapNotification(promptId));
     expect(screen.getByRole("heading", { name: "Events" })).toBeOnTheScreen();
   });

@@ -83,26 +83,33 @@ describe("notifications", () => {
 });
 
 describe("sound", () => {
-  test("choosing a sound previews it and reschedules with it", async () => {
-    const app = await openSettings();
+  async function chooseHarp() {
     await pressControl(/^Sound/);
     await pressControl(/^Harp/, "radio");
+  }
+
+  test("choosing a sound previews it", async () => {
+    const app = await openSettings();
+    await chooseHarp();
     expect(app.soundPlayer.getPlayingSound()).toBe("harp");
+  });
+
+  test("choosing a sound reschedules the reminders with it", async () => {
+    const app = await openSettings();
+    await chooseHarp();
     expect(listPendingReminders(app).map(({ sound }) => sound)).toEqual(["harp", "harp"]);
   });
 
   test("a file that fails to load leaves the default", async () => {
     const app = await openSettings();
     jest.spyOn(app.soundPlayer, "play").mockRejectedValue(new Error("Injected failure"));
-    await pressControl(/^Sound/);
-    await pressControl(/^Harp/, "radio");
+    await chooseHarp();
     expect(screen.getByRole("radio", { name: /^Chime/ })).toBeChecked();
   });
 
   test("leaving the picker stops the preview", async () => {
     const app = await openSettings();
-    await pressControl(/^Sound/);
-    await pressControl(/^Harp/, "radio");
+    await chooseHarp();
     screen.unmount();
     expect(app.soundPlayer.getPlayingSound()).toBeNull();
   });

@@ -27,13 +27,20 @@ test("a tag can be added from the empty state", async () => {
   expect(screen.getByRole("button", { name: "Choir, No events" })).toBeOnTheScreen();
 });
 
-test("a tag can be renamed, in case only, and recoloured", async () => {
+test("a tag can be renamed in case only", async () => {
   const app = await openTags();
   await pressControl(/^Work/);
   await typeText("Name", "WORK");
+  await pressControl("Save");
+  expect(app.getData().tags[1].name).toBe("WORK");
+});
+
+test("a tag can be recoloured", async () => {
+  const app = await openTags();
+  await pressControl(/^Work/);
   await pressControl("Teal", "radio");
   await pressControl("Save");
-  expect(app.getData().tags[1]).toMatchObject({ name: "WORK", color: TAG_COLORS.teal });
+  expect(app.getData().tags[1].color).toBe(TAG_COLORS.teal);
 });
 
 test("a name in use is rejected at its field", async () => {

@@ -66,12 +66,14 @@ test("the user's wish can be deleted", async () => {
   await pressControl("Edit: First");
   await pressControl("Delete wish");
   await answerDialog(app, "Delete");
+  expect(app.getData().wishes).toEqual([]);
   expect(screen.queryByText("First")).toBeNull();
 });
 
 test("a built-in wish cannot be deleted", async () => {
   await openWishes();
   await pressControl(/^Copy and edit: Another year of you/);
+  expect(screen.getByLabelText("Wish")).toBeOnTheScreen();
   expect(screen.queryByText("Delete wish")).toBeNull();
 });
 

@@ -132,12 +132,12 @@ describe("permission", () => {
   test.each([
     ["allowed", "granted", true, true, "granted"],
     ["iOS, never asked", "undetermined", false, true, "undetermined"],
-    ["refused for good", "denied", false, false, "denied"],
+    ["denied permanently", "denied", false, false, "denied"],
     ["Android 13, never asked", "denied", false, true, "undetermined"],
     ["Android 13, off in settings", "denied", true, true, "denied"],
   ])("%s", async (_state, status, granted, canAskAgain, expected) => {
     Notifications.getPermissionsAsync.mockResolvedValue({ status, granted, canAskAgain });
-    expect(await setUpNotifier().getPermission()).toBe(expected);
+    expect(await setUpNotifier().getPermission("chime")).toBe(expected);
   });
 
   test("is requested for alerts and sound only", async () => {
@@ -179,7 +179,7 @@ test.each([
   ["harp", "granted"],
 ])("with the chime channel blocked, permission for %s is %s", async (sound, expected) => {
   Notifications.getNotificationChannelAsync.mockImplementation(async (id) =>
-    id === "reminders_chime" ? { importance: 2 } : null,
+    id === "reminders_chime" ? { importance: Notifications.AndroidImportance.NONE } : null,
   );
   expect(await setUpNotifier({ os: "android" }).getPermission(sound)).toBe(expected);
 });

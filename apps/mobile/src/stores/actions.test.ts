@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { MAX_EVENT_COUNT } from "@candleday/domain/event/event";
+
 import { buildDraft } from "../../../../test/buildEvent";
 import { createTestContext } from "../../../../test/createTestServices";
 import { selectAppData } from "./dataStore";
@@ -105,7 +107,7 @@ test("concurrent saves that name the same new tag create it once", async () => {
   expect(context.dataStore.getState().tags).toHaveLength(1);
 });
 
-test("refuses the event after the 10,000th", async () => {
-  const context = await createTestContext({ events: Array(10_000).fill({}) });
+test("an event past MAX_EVENT_COUNT is refused", async () => {
+  const context = await createTestContext({ events: Array(MAX_EVENT_COUNT).fill({}) });
   await expect(addEvents(context, [buildDraft()])).rejects.toThrow(EventLimitError);
 });
