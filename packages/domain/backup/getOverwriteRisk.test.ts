@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildEvent } from "../../../test/buildEvent";
 import { getOverwriteRisk } from "./getOverwriteRisk";
@@ -10,24 +10,24 @@ const existing = {
 } as const;
 
 describe("getOverwriteRisk", () => {
-  it("finds none in this phone's last backup", () => {
+  test("finds none in this phone's last backup", () => {
     expect(getOverwriteRisk(existing, { lastBackupAt: exportedAt, eventCount: 2 })).toBeNull();
   });
 
-  it.each([null, "2027-03-15T09:00:00.000Z"])(
+  test.each([null, "2027-03-15T09:00:00.000Z"])(
     "finds another source when lastBackupAt is %s",
     (lastBackupAt) => {
       expect(getOverwriteRisk(existing, { lastBackupAt, eventCount: 9 })?.type).toBe("otherSource");
     },
   );
 
-  it("finds that the backup holds more events than the phone", () => {
+  test("finds that the backup holds more events than the phone", () => {
     expect(getOverwriteRisk(existing, { lastBackupAt: exportedAt, eventCount: 1 })?.type).toBe(
       "moreEvents",
     );
   });
 
-  it("finds an unreadable backup", () => {
+  test("finds an unreadable backup", () => {
     const risk = getOverwriteRisk(
       { status: "rejected", reason: "damaged" },
       { lastBackupAt: exportedAt, eventCount: 2 },

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildEvent } from "../../../test/buildEvent";
 import { createMutationArbitrary, userDataArbitrary } from "../../../test/userDataArbitrary";
@@ -24,18 +24,18 @@ function parseChangedFile(changes: object) {
 }
 
 describe("formatBackup", () => {
-  it("stores tags as links, not inside events", () => {
+  test("stores tags as links, not inside events", () => {
     expect(FILE.eventTags).toEqual([{ eventId: "mira", tagId: "family" }]);
     expect(FILE.events[0]).not.toHaveProperty("tagIds");
   });
 
-  it("omits built-in wishes", () => {
+  test("omits built-in wishes", () => {
     expect(FILE.wishes).toMatchObject([{ id: "own" }]);
   });
 });
 
 describe("parseBackup", () => {
-  it("returns every field of any valid data, with the order of tags", () => {
+  test("returns every field of any valid data, with the order of tags", () => {
     fc.assert(
       fc.property(userDataArbitrary, (data) => {
         const backup = { ...data, exportedAt: EXPORTED_AT };
@@ -46,18 +46,18 @@ describe("parseBackup", () => {
     );
   });
 
-  it("accepts the year of the export on a phone whose clock is behind", () => {
+  test("accepts the year of the export on a phone whose clock is behind", () => {
     expect(parseBackup(JSON_TEXT, 2026).status).toBe("parsed");
   });
 
-  it.each(["", "null", "[]", "{}", JSON_TEXT.slice(0, -1)])(
+  test.each(["", "null", "[]", "{}", JSON_TEXT.slice(0, -1)])(
     "rejects text that is no backup: case %#",
     (json) => {
       expect(parseBackup(json, 2027)).toEqual({ status: "rejected", reason: "damaged" });
     },
   );
 
-  it.each([
+  test.each([
     ["an impossible date", { events: [{ ...FILE.events[0], day: 31 }] }],
     ["an invalid timestamp", { exportedAt: "yesterday" }],
     ["a missing list", { wishes: undefined }],
@@ -75,20 +75,20 @@ describe("parseBackup", () => {
     expect(parseChangedFile(changes)).toEqual({ status: "rejected", reason: "damaged" });
   });
 
-  it("rejects a newer version whatever its shape", () => {
+  test("rejects a newer version whatever its shape", () => {
     expect(parseBackup('{"version":2}', 2027)).toEqual({
       status: "rejected",
       reason: "newerVersion",
     });
   });
 
-  it("rejects more events than the app stores", () => {
+  test("rejects more events than the app stores", () => {
     const events = Array(MAX_EVENT_COUNT + 1).fill(FILE.events[0]);
 
     expect(parseChangedFile({ events })).toEqual({ status: "rejected", reason: "tooManyEvents" });
   });
 
-  it("returns a result for any mutation of a valid file", () => {
+  test("returns a result for any mutation of a valid file", () => {
     fc.assert(
       fc.property(createMutationArbitrary(new TextEncoder().encode(JSON_TEXT)), (bytes) => {
         expect(["parsed", "rejected"]).toContain(

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildEvent } from "../../../test/buildEvent";
 import { userDataArbitrary } from "../../../test/userDataArbitrary";
@@ -13,7 +13,7 @@ function mergeData(backup: Partial<UserData>, stored: Partial<UserData>) {
 }
 
 describe("planMerge", () => {
-  it("adds nothing when a backup is merged into its own source", () => {
+  test("adds nothing when a backup is merged into its own source", () => {
     fc.assert(
       fc.property(userDataArbitrary, (data) => {
         expect(mergeData(data, data)).toEqual({
@@ -24,7 +24,7 @@ describe("planMerge", () => {
     );
   });
 
-  it("links an event to the stored tag of the same name", () => {
+  test("links an event to the stored tag of the same name", () => {
     const { additions } = mergeData(
       {
         events: [buildEvent({ tagIds: ["old"] })],
@@ -36,13 +36,13 @@ describe("planMerge", () => {
     expect(additions).toMatchObject({ events: [{ tagIds: ["stored"] }], tags: [] });
   });
 
-  it("adds an unknown tag with its colour, even when no event has it", () => {
+  test("adds an unknown tag with its colour, even when no event has it", () => {
     const { additions } = mergeData({ tags: [{ id: "old", name: "Club", color: "#0284c7" }] }, {});
 
     expect(additions.tags).toMatchObject([{ name: "Club", color: "#0284c7" }]);
   });
 
-  it("gives a new id to an event that was renamed since the export", () => {
+  test("gives a new id to an event that was renamed since the export", () => {
     const { additions } = mergeData(
       { events: [buildEvent({ id: "mira" })] },
       { events: [buildEvent({ id: "mira", title: "Mira Reed" })] },
@@ -53,7 +53,7 @@ describe("planMerge", () => {
     ]);
   });
 
-  it("adds a wish whose text is new", () => {
+  test("adds a wish whose text is new", () => {
     const wish = { id: "a", occasion: "general", text: "Cheers", builtIn: false } as const;
     const { additions } = mergeData({ wishes: [wish] }, { wishes: [{ ...wish, text: "Hello" }] });
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildEvent } from "../../../test/buildEvent";
 import type { DeviceContact } from "./contact";
@@ -13,17 +13,17 @@ function listBirthdays(...contacts: Partial<DeviceContact>[]) {
 }
 
 describe("listContactBirthdays", () => {
-  it("sorts by name", () => {
+  test("sorts by name", () => {
     const birthdays = listBirthdays({ name: "Zoe" }, { name: "Émile" }, { name: "anna" });
 
     expect(birthdays.map(({ title }) => title)).toEqual(["anna", "Émile", "Zoe"]);
   });
 
-  it.each([1604, 0, 2028, 9.2e18, null])("maps the year %s to no year", (year) => {
+  test.each([1604, 0, 2028, 9.2e18, null])("maps the year %s to no year", (year) => {
     expect(listBirthdays({ birthday: { day: 9, month: 5, year } })).toMatchObject([{ year: null }]);
   });
 
-  it.each([
+  test.each([
     null,
     { day: null, month: null, year: 1990 },
     { day: 0, month: 1, year: null },
@@ -34,26 +34,26 @@ describe("listContactBirthdays", () => {
     expect(listBirthdays({ birthday }, { name: "Ida" })).toMatchObject([{ title: "Ida" }]);
   });
 
-  it("shortens a long name", () => {
+  test("shortens a long name", () => {
     expect(listBirthdays({ name: "x".repeat(90) })).toMatchObject([
       { title: `${"x".repeat(79)}…`, isTitleShortened: true },
     ]);
   });
 
-  it.each([
+  test.each([
     ["07400 123456", "07400 123456"],
     [null, "No name"],
   ])("titles a nameless contact with the phone %s as %s", (phone, title) => {
     expect(listBirthdays({ name: " ", phone })).toMatchObject([{ title }]);
   });
 
-  it("lists a repeated id once", () => {
+  test("lists a repeated id once", () => {
     expect(listBirthdays({ id: "a" }, { id: "a" })).toHaveLength(1);
   });
 });
 
 describe("getAddedContactIds", () => {
-  it("matches a renamed contact by id", () => {
+  test("matches a renamed contact by id", () => {
     const events = [buildEvent({ title: "Mum", contactId: "a" })];
 
     expect(getAddedContactIds(listBirthdays({ id: "a" }, { id: "b" }), events)).toEqual(
@@ -61,7 +61,7 @@ describe("getAddedContactIds", () => {
     );
   });
 
-  it("matches an event without a contact id by title and date", () => {
+  test("matches an event without a contact id by title and date", () => {
     const events = [buildEvent({ title: "MIRA VALE" })];
 
     expect(getAddedContactIds(listBirthdays({ id: "a" }), events)).toEqual(new Set(["a"]));

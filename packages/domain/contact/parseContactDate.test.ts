@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseContactDate } from "./parseContactDate";
 
 describe("parseContactDate", () => {
-  it.each([
+  test.each([
     "1970-12-24",
     "19701224",
     "1970-12-24T00:00:00.000Z",
@@ -14,7 +14,7 @@ describe("parseContactDate", () => {
     expect(parseContactDate(text, 2027)).toEqual({ day: 24, month: 12, year: 1970 });
   });
 
-  it.each(["", "03/04/1995", "34860", "1970"])("rejects %j", (text) => {
+  test.each(["", "03/04/1995", "34860", "1970"])("rejects %j", (text) => {
     expect(parseContactDate(text, 2027)).toBeNull();
   });
 });

@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { CSV_HEADER, parseCsvLines } from "../../../test/parseCsvText";
 
 describe("a row of the app's own format", () => {
-  it.each([
+  test.each([
     [",birthday,3,5", "titleMissing", ""],
     [`${"x".repeat(81)},birthday,3,5`, "titleTooLong", ""],
     ["Ida,party,3,5", "kindInvalid", "party"],
@@ -31,15 +31,15 @@ describe("a row of the app's own format", () => {
     });
   });
 
-  it("is labelled by its cells when it has no title", () => {
+  test("is labelled by its cells when it has no title", () => {
     expect(parseCsvLines([CSV_HEADER, ",,3,5,1971"]).errors[0]?.rowLabel).toBe("3, 5, 1971");
   });
 
-  it.each(["1604", "", "?", "n/a"])("has no year when the cell is %j", (year) => {
+  test.each(["1604", "", "?", "n/a"])("has no year when the cell is %j", (year) => {
     expect(parseCsvLines([CSV_HEADER, `Ida,,9,5,${year}`]).drafts).toMatchObject([{ year: null }]);
   });
 
-  it("takes the user's defaults when offsets and time are empty", () => {
+  test("takes the user's defaults when offsets and time are empty", () => {
     const { drafts } = parseCsvLines([CSV_HEADER, "Ida,,9,5"], {
       defaultOffsets: [7],
       defaultTime: "20:00",
@@ -50,13 +50,13 @@ describe("a row of the app's own format", () => {
     ]);
   });
 
-  it("has no reminders when only the offsets are empty", () => {
+  test("has no reminders when only the offsets are empty", () => {
     const { drafts } = parseCsvLines([CSV_HEADER, "Ida,,9,5,,,,,,18:30"]);
 
     expect(drafts).toMatchObject([{ reminderOffsets: [], reminderTime: "18:30" }]);
   });
 
-  it("is imported without an invalid phone number, with a warning", () => {
+  test("is imported without an invalid phone number, with a warning", () => {
     expect(parseCsvLines([CSV_HEADER, "Ida,,9,5,,,,555"])).toMatchObject({
       drafts: [{ phone: null }],
       warnings: [{ rowNumber: 2, code: "phoneOmitted", value: "555" }],
@@ -65,13 +65,13 @@ describe("a row of the app's own format", () => {
 });
 
 describe("a row of a personal sheet", () => {
-  it("takes the default offsets when the sheet has only a time column", () => {
+  test("takes the default offsets when the sheet has only a time column", () => {
     const { drafts } = parseCsvLines(["Name,Birthday,Reminder time", "Ida,9 May,18:30"]);
 
     expect(drafts).toMatchObject([{ reminderOffsets: [0, 1], reminderTime: "18:30" }]);
   });
 
-  it("keeps its date when its text is too long", () => {
+  test("keeps its date when its text is too long", () => {
     const text = "x".repeat(600);
     const { drafts, warnings } = parseCsvLines([
       "Name,Birthday,Tags,Notes",
@@ -92,20 +92,20 @@ describe("a row of a personal sheet", () => {
     ]);
   });
 
-  it("is listed when it has no date", () => {
+  test("is listed when it has no date", () => {
     const { errors } = parseCsvLines(["First name,Last name,Birthday", "Ida,Marsh,"]);
 
     expect(errors).toMatchObject([{ rowNumber: 2, code: "dateMissing", rowLabel: "Ida Marsh" }]);
   });
 
-  it("imports an unknown occasion as other, with a warning", () => {
+  test("imports an unknown occasion as other, with a warning", () => {
     expect(parseCsvLines(["Name,Occasion,Date", "Ida,Graduation,9 May"])).toMatchObject({
       drafts: [{ kind: "other" }],
       warnings: [{ code: "kindUnknown", value: "Graduation" }],
     });
   });
 
-  it("imports a serial number with a warning", () => {
+  test("imports a serial number with a warning", () => {
     expect(parseCsvLines(["Name,Birthday", "Mira,34860"])).toMatchObject({
       drafts: [{ day: 10, month: 6, year: 1995 }],
       warnings: [{ code: "dateFromSerialNumber", value: "34860" }],
@@ -117,7 +117,7 @@ describe("a row of a contacts export", () => {
   const OLD_GOOGLE_HEADER =
     "Name,Given Name,Additional Name,Family Name,Name Prefix,Birthday,Notes,Group Membership,Phone 1 - Type,Phone 1 - Value,Organization 1 - Name,Organization 1 - Title,Event 1 - Type,Event 1 - Value";
 
-  it("is read from Google's old header", () => {
+  test("is read from Google's old header", () => {
     const row =
       "Ida Marsh,Ida,,Marsh,,--05-09,Chess,* My Contacts ::: Club,Mobile,07400 123456 ::: 020 7946 0000,Acme,Chief";
 
@@ -133,7 +133,7 @@ describe("a row of a contacts export", () => {
     ]);
   });
 
-  it("yields every value of an event cell, and keeps a custom label in the note", () => {
+  test("yields every value of an event cell, and keeps a custom label in the note", () => {
     const row = "Ida,Ida,,,,,,,,,,,Anniversary ::: Graduation,2018-08-04 ::: 2001-07-01";
 
     expect(parseCsvLines([OLD_GOOGLE_HEADER, row]).drafts).toMatchObject([
@@ -142,13 +142,13 @@ describe("a row of a contacts export", () => {
     ]);
   });
 
-  it("takes the organization as the title of a contact without a name", () => {
+  test("takes the organization as the title of a contact without a name", () => {
     const { drafts } = parseCsvLines([OLD_GOOGLE_HEADER, ",,,,,--05-09,,,,,Acme"]);
 
     expect(drafts).toMatchObject([{ title: "Acme" }]);
   });
 
-  it("keeps its valid date when another is invalid", () => {
+  test("keeps its valid date when another is invalid", () => {
     expect(
       parseCsvLines([OLD_GOOGLE_HEADER, "Ida,,,,,spring,,,,,,,Anniversary,2018-08-04"]),
     ).toMatchObject({
@@ -157,7 +157,7 @@ describe("a row of a contacts export", () => {
     });
   });
 
-  it("prefers Outlook's mobile number to an earlier column", () => {
+  test("prefers Outlook's mobile number to an earlier column", () => {
     const header =
       "Title,First Name,Last Name,Job Title,Business Phone,Home Phone,Mobile Phone,Birthday";
     const { drafts } = parseCsvLines([
@@ -168,7 +168,7 @@ describe("a row of a contacts export", () => {
     expect(drafts).toMatchObject([{ title: "Ida Marsh", phone: "+447400123456" }]);
   });
 
-  it.each(["", "0/0/00", "0.0.00", "00/00/0000"])(
+  test.each(["", "0/0/00", "0.0.00", "00/00/0000"])(
     "is counted as undated when its date is %j",
     (date) => {
       const result = parseCsvLines([

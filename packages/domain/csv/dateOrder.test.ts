@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseCsvLines, parseCsvText } from "../../../test/parseCsvText";
 
@@ -7,7 +7,7 @@ function buildFile(...dates: string[]) {
 }
 
 describe("the order of day and month", () => {
-  it.each([
+  test.each([
     ["25/12/1985", { day: 3, month: 4 }],
     ["12/25/1985", { day: 4, month: 3 }],
   ])("follows from %s in the same file", (unambiguousDate, expected) => {
@@ -16,7 +16,7 @@ describe("the order of day and month", () => {
     expect(drafts).toMatchObject([expected, { day: 25, month: 12 }]);
   });
 
-  it.each([
+  test.each([
     ["no value decides", ["05/06/1985"]],
     ["values contradict each other", ["25/12/1985", "12/25/1985"]],
     ["only a value with another separator decides", ["25.12.1985"]],
@@ -25,23 +25,23 @@ describe("the order of day and month", () => {
     expect(parseCsvText(buildFile(...dates, "03/04/1995")).status).toBe("ambiguousDateOrder");
   });
 
-  it("is asked for with an example that has two readings", () => {
+  test("is asked for with an example that has two readings", () => {
     const result = parseCsvText(buildFile("25/12/1985", "12/25/1985", "03/04/1995"));
 
     expect(result).toMatchObject({ example: "03/04/1995", numbers: [3, 4] });
   });
 
-  it("is not asked for when both readings are the same", () => {
+  test("is not asked for when both readings are the same", () => {
     expect(parseCsvLines([buildFile("05/05/1995")]).drafts).toMatchObject([{ day: 5, month: 5 }]);
   });
 
-  it("follows the user's answer", () => {
+  test("follows the user's answer", () => {
     expect(parseCsvLines([buildFile("03/04/1995")], { dateOrder: "monthFirst" })).toMatchObject({
       drafts: [{ day: 4, month: 3 }],
     });
   });
 
-  it("makes a value that contradicts the answer a row error", () => {
+  test("makes a value that contradicts the answer a row error", () => {
     const result = parseCsvLines([buildFile("25/12/1985", "05/13/1990")], {
       dateOrder: "dayFirst",
     });

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildEvent } from "../../../test/buildEvent";
 import { CSV_HEADER, parseCsvLines } from "../../../test/parseCsvText";
@@ -7,7 +7,7 @@ import { userDataArbitrary } from "../../../test/userDataArbitrary";
 import { formatEventsCsv } from "./formatEventsCsv";
 
 describe("formatEventsCsv", () => {
-  it("writes a byte order mark, the header and CRLF line ends", () => {
+  test("writes a byte order mark, the header and CRLF line ends", () => {
     const tags = [
       { id: "close", name: "Close", color: "#e11d48" },
       { id: "family", name: "Family", color: "#e11d48" },
@@ -23,7 +23,7 @@ describe("formatEventsCsv", () => {
     );
   });
 
-  it.each(["=1+1", "+1", "-1", "@home", "'=1"])("prefixes an apostrophe to %s", (text) => {
+  test.each(["=1+1", "+1", "-1", "@home", "'=1"])("prefixes an apostrophe to %s", (text) => {
     const event = buildEvent({
       title: text,
       note: text,
@@ -37,11 +37,14 @@ describe("formatEventsCsv", () => {
     );
   });
 
-  it.each(["Jo’el van der Lune", "R2 Bex", "'t Hooft"])("writes the name %s unchanged", (title) => {
-    expect(formatEventsCsv([buildEvent({ title })], [])).toContain(`\r\n${title},`);
-  });
+  test.each(["Jo’el van der Lune", "R2 Bex", "'t Hooft"])(
+    "writes the name %s unchanged",
+    (title) => {
+      expect(formatEventsCsv([buildEvent({ title })], [])).toContain(`\r\n${title},`);
+    },
+  );
 
-  it("keeps every field of any valid events through an import", () => {
+  test("keeps every field of any valid events through an import", () => {
     fc.assert(
       fc.property(userDataArbitrary, ({ events, tags }) => {
         const expected = events.map(

@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseCsvLines } from "../../../test/parseCsvText";
 
 describe("the header of a personal sheet", () => {
-  it.each([
+  test.each([
     ["Full Name,DOB", "Mira Vale,1995-06-10"],
     ["BIRTH_DATE,person", "1995-06-10,Mira Vale"],
     ["Name*,Date of Birth (optional):", "Mira Vale,1995-06-10"],
@@ -36,13 +36,13 @@ describe("the header of a personal sheet", () => {
     });
   });
 
-  it("takes the kind from an occasion column beside a name", () => {
+  test("takes the kind from an occasion column beside a name", () => {
     const { drafts } = parseCsvLines(["Name,Occasion,Date", "Ida and Owen,Wedding,2018-08-04"]);
 
     expect(drafts).toMatchObject([{ title: "Ida and Owen", kind: "anniversary" }]);
   });
 
-  it("yields an event for each of a birthday and an anniversary column", () => {
+  test("yields an event for each of a birthday and an anniversary column", () => {
     const { drafts } = parseCsvLines(["Name,Anniversary,Birthday", "Ida,4 August,9 May"]);
 
     expect(drafts).toMatchObject([
@@ -51,7 +51,7 @@ describe("the header of a personal sheet", () => {
     ]);
   });
 
-  it("names the columns whose values are not imported", () => {
+  test("names the columns whose values are not imported", () => {
     const result = parseCsvLines(["Name,Birthday,Age,Gift,Name,", "Ida,9 May,64,,Owen,x"]);
 
     expect(result.ignoredColumnNames).toEqual(["Age", "Name", "#6"]);

@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseDateCell } from "./parseDateCell";
 
 describe("parseDateCell", () => {
-  it.each([
+  test.each([
     "1990-03-14",
     "1990/3/14",
     "1990.03.14",
@@ -32,7 +32,7 @@ describe("parseDateCell", () => {
     });
   });
 
-  it.each(["--03-04", "--0304", "4 March", "March 4th", "04-Mar", "3月4日", "4 March ????"])(
+  test.each(["--03-04", "--0304", "4 March", "March 4th", "04-Mar", "3月4日", "4 March ????"])(
     "reads %s as 4 March without a year",
     (text) => {
       expect(parseDateCell(text, 2027)).toEqual({
@@ -42,7 +42,7 @@ describe("parseDateCell", () => {
     },
   );
 
-  it.each([
+  test.each([
     ["03/04/1995", 1995],
     ["3.4.95", 1995],
     ["3-4-27", 2027],
@@ -55,14 +55,14 @@ describe("parseDateCell", () => {
     expect(parseDateCell(text, 2027)).toMatchObject({ type: "unordered", numbers: [3, 4], year });
   });
 
-  it("converts a spreadsheet's serial number", () => {
+  test("converts a spreadsheet's serial number", () => {
     expect(parseDateCell("34860", 2027)).toEqual({
       type: "serialNumber",
       date: { day: 10, month: 6, year: 1995 },
     });
   });
 
-  it.each([
+  test.each([
     "1990",
     "March 1990",
     "Mar-90",

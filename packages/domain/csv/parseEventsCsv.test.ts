@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { CSV_OPTIONS } from "../../../test/parseCsvText";
 import { createMutationArbitrary } from "../../../test/userDataArbitrary";
@@ -15,7 +15,7 @@ function parseFixture(name: string) {
 }
 
 describe("parseEventsCsv", () => {
-  it("reads an export that a spreadsheet saved again", () => {
+  test("reads an export that a spreadsheet saved again", () => {
     expect(parseFixture("saved-by-spreadsheet.csv")).toMatchObject({
       drafts: [
         {
@@ -33,7 +33,7 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("keeps the valid rows and lists the others", () => {
+  test("keeps the valid rows and lists the others", () => {
     expect(parseFixture("invalid-rows.csv")).toMatchObject({
       drafts: [{ title: "Mira Vale" }, { title: "Lena Frost", day: 29, month: 2 }],
       errors: [
@@ -45,7 +45,7 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("reads a sheet that spells each date differently", () => {
+  test("reads a sheet that spells each date differently", () => {
     expect(parseFixture("name-and-date.csv")).toMatchObject({
       drafts: [
         { day: 10, month: 6, year: 1995 },
@@ -59,7 +59,7 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("reads an export of Google Contacts", () => {
+  test("reads an export of Google Contacts", () => {
     expect(parseFixture("google-contacts.csv")).toMatchObject({
       drafts: [
         { title: "Ida Marsh", year: null, tagNames: ["Family"], phone: "+447400123456" },
@@ -72,7 +72,7 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("reads an export of Outlook", () => {
+  test("reads an export of Outlook", () => {
     expect(parseFixture("outlook.csv")).toMatchObject({
       drafts: [
         { title: "Mira Vale", kind: "birthday", day: 10, month: 6, tagNames: ["Friends", "Work"] },
@@ -82,7 +82,7 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("reads an export of Birday", () => {
+  test("reads an export of Birday", () => {
     expect(parseFixture("birday.csv")).toMatchObject({
       drafts: [
         { title: "Mira Vale", kind: "birthday", year: 1990, note: "Loves tulips" },
@@ -94,11 +94,11 @@ describe("parseEventsCsv", () => {
     });
   });
 
-  it("rejects a file in Windows-1252", () => {
+  test("rejects a file in Windows-1252", () => {
     expect(parseFixture("windows-1252.csv")).toEqual({ status: "rejected", reason: "notUtf8" });
   });
 
-  it.each(readdirSync(FIXTURE_DIRECTORY))(
+  test.each(readdirSync(FIXTURE_DIRECTORY))(
     "yields only valid drafts for any mutation of %s",
     (name) => {
       const schema = createEventFieldsSchema(CSV_OPTIONS.today.year);

@@ -1,28 +1,28 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseInteger, parseOffsets, parseTime } from "./parseNumberCells";
 
 describe("parseInteger", () => {
-  it.each(["14", "014", "14.0", "14,00", "1.4E+01", "14th", "14.", "１４"])(
+  test.each(["14", "014", "14.0", "14,00", "1.4E+01", "14th", "14.", "１４"])(
     "reads %s as 14",
     (text) => {
       expect(parseInteger(text)).toBe(14);
     },
   );
 
-  it.each(["", "14.5", "about 14", "0x0E", "NaN", "1e999", "#REF!"])("rejects %j", (text) => {
+  test.each(["", "14.5", "about 14", "0x0E", "NaN", "1e999", "#REF!"])("rejects %j", (text) => {
     expect(parseInteger(text)).toBeNull();
   });
 });
 
 describe("parseOffsets", () => {
-  it.each(["0|3", "0, 3", "0;3", "0 | 3"])("splits %s", (text) => {
+  test.each(["0|3", "0, 3", "0;3", "0 | 3"])("splits %s", (text) => {
     expect(parseOffsets(text)).toEqual([0, 3]);
   });
 });
 
 describe("parseTime", () => {
-  it.each([
+  test.each([
     ["9:00", "09:00"],
     ["09:05:00", "09:05"],
     ["6:30:00 PM", "18:30"],
@@ -36,7 +36,7 @@ describe("parseTime", () => {
     expect(parseTime(text)).toBe(expected);
   });
 
-  it.each(["9", "13:00 PM", "morning"])("rejects %s", (text) => {
+  test.each(["9", "13:00 PM", "morning"])("rejects %s", (text) => {
     expect(parseTime(text)).toBeNull();
   });
 });

@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parsePhoneCell } from "./parsePhoneCell";
 
 describe("parsePhoneCell", () => {
-  it.each([
+  test.each([
     ["+447400123456", null, "+447400123456"],
     ["+4407400123456", null, "+447400123456"],
     ["+44 (0)7400 123456", "US", "+447400123456"],
@@ -17,11 +17,11 @@ describe("parsePhoneCell", () => {
     expect(parsePhoneCell(text, regionCode)).toBe(expected);
   });
 
-  it("rejects bare digits that are valid both as a national and as an international number", () => {
+  test("rejects bare digits that are valid both as a national and as an international number", () => {
     expect(parsePhoneCell("79001234567", "DE")).toBeNull();
   });
 
-  it.each(["7.9E+10", "4,47400123E+11", "555-12", "+999123456789", "ask Mum"])(
+  test.each(["7.9E+10", "4,47400123E+11", "555-12", "+999123456789", "ask Mum"])(
     "rejects %s",
     (text) => {
       expect(parsePhoneCell(text, "GB")).toBeNull();

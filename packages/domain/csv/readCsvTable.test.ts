@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { CSV_OPTIONS, parseCsvLines, parseCsvText } from "../../../test/parseCsvText";
 import { MAX_FILE_BYTE_COUNT } from "../import/importFile";
@@ -6,7 +6,7 @@ import { MAX_CSV_ROW_COUNT } from "./csvImport";
 import { parseEventsCsv } from "./parseEventsCsv";
 
 describe("the layout of a CSV file", () => {
-  it.each([
+  test.each([
     ["semicolons", "Name;Birthday\nVale, Mira;1995-06-10\nIda;9 May"],
     ["tabs", "Name\tBirthday\nVale, Mira\t1995-06-10\nIda\t9 May"],
     ["a separator line", "\uFEFFsep=;\r\nName;Birthday\r\nVale, Mira;1995-06-10\r\nIda;9 May\r\n"],
@@ -31,7 +31,7 @@ describe("the layout of a CSV file", () => {
     });
   });
 
-  it("numbers rows as a spreadsheet does", () => {
+  test("numbers rows as a spreadsheet does", () => {
     const { errors } = parseCsvLines([
       "sep=,",
       "Name,Birthday,Notes",
@@ -43,20 +43,20 @@ describe("the layout of a CSV file", () => {
     expect(errors).toMatchObject([{ rowNumber: 4, code: "dateInvalid", value: "soon" }]);
   });
 
-  it("reports a dated row above the header", () => {
+  test("reports a dated row above the header", () => {
     const { errors } = parseCsvLines(["Ida,9 May", "Name,Birthday", "Tomas,2 January"]);
 
     expect(errors).toMatchObject([{ rowNumber: 1, code: "aboveHeader", rowLabel: "Ida" }]);
   });
 
-  it("reports a row whose unquoted comma adds a cell", () => {
+  test("reports a row whose unquoted comma adds a cell", () => {
     expect(parseCsvLines(["Name,Birthday", "Ida,May 9, 1962"])).toMatchObject({
       drafts: [],
       errors: [{ rowNumber: 2, code: "tooManyCells" }],
     });
   });
 
-  it("accepts the maximum row count", () => {
+  test("accepts the maximum row count", () => {
     const { drafts } = parseCsvLines(["Name,Birthday", "Ida,9 May\n".repeat(MAX_CSV_ROW_COUNT)]);
 
     expect(drafts).toHaveLength(MAX_CSV_ROW_COUNT);
@@ -64,7 +64,7 @@ describe("the layout of a CSV file", () => {
 });
 
 describe("an unusable CSV file", () => {
-  it.each([
+  test.each([
     ["empty", ""],
     ["empty", "\uFEFF \r\n,,,\r\n"],
     ["missingHeader", "Ida,birthday,9,5,1962,Friend"],
@@ -73,7 +73,7 @@ describe("an unusable CSV file", () => {
     expect(parseCsvText(text)).toEqual({ status: "rejected", reason });
   });
 
-  it.each([
+  test.each([
     ["UTF-16", Buffer.from("\uFEFFName,Birthday\nIda,9 May", "utf16le")],
     ["UTF-16 without a byte order mark", Buffer.from("Name,Birthday\nIda,9 May", "utf16le")],
     ["a ZIP archive", Buffer.from("504b0304140000000800c7a1", "hex")],
@@ -81,7 +81,7 @@ describe("an unusable CSV file", () => {
     expect(parseEventsCsv(bytes, CSV_OPTIONS)).toEqual({ status: "rejected", reason: "notUtf8" });
   });
 
-  it.each([
+  test.each([
     ["the end of the file", 'Name,Birthday\nIda,9 May\n"Tomas,2 January\nNora,1 July'],
     ["a later quoted cell", 'Name,Birthday\nIda,9 May\n"Tomas,2 January\n"Nora",1 July'],
   ])("is rejected when a quote stays open until %s", (_, text) => {
@@ -92,19 +92,19 @@ describe("an unusable CSV file", () => {
     });
   });
 
-  it("is rejected when a second table has other columns", () => {
+  test("is rejected when a second table has other columns", () => {
     const result = parseCsvText("Name,Day,Month\nIda,9,5\n\nName,Month,Day\nTomas,1,2");
 
     expect(result).toEqual({ status: "rejected", reason: "secondHeader", rowNumber: 4 });
   });
 
-  it("is rejected above the byte limit", () => {
+  test("is rejected above the byte limit", () => {
     const result = parseEventsCsv(new Uint8Array(MAX_FILE_BYTE_COUNT + 1), CSV_OPTIONS);
 
     expect(result).toEqual({ status: "rejected", reason: "tooLarge" });
   });
 
-  it("is rejected above the row limit", () => {
+  test("is rejected above the row limit", () => {
     const result = parseCsvText(`Name,Birthday\n${"Ida,9 May\n".repeat(MAX_CSV_ROW_COUNT + 1)}`);
 
     expect(result).toEqual({ status: "rejected", reason: "tooManyRows" });

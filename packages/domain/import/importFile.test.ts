@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { getImportFormat } from "./importFile";
 
 describe("getImportFormat", () => {
-  it.each([
+  test.each([
     ['{"version":1}', "backup"],
     ["\uFEFF\r\n {", "backup"],
     ["Name,Birthday\n{name},9 May", "csv"],

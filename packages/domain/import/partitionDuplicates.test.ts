@@ -1,10 +1,10 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildDraft, buildEvent } from "../../../test/buildEvent";
 import { partitionDuplicates } from "./partitionDuplicates";
 
 describe("partitionDuplicates", () => {
-  it("matches a stored event by title in any case, day and month", () => {
+  test("matches a stored event by title in any case, day and month", () => {
     const draft = buildDraft({ title: "ЗОЯ", year: 1980, note: "Other" });
 
     expect(partitionDuplicates([draft], [buildEvent({ title: "Зоя" })])).toEqual({
@@ -13,17 +13,17 @@ describe("partitionDuplicates", () => {
     });
   });
 
-  it("keeps a namesake with another date", () => {
+  test("keeps a namesake with another date", () => {
     expect(partitionDuplicates([buildDraft({ day: 11 })], [buildEvent()]).newDrafts).toHaveLength(
       1,
     );
   });
 
-  it("drops a repeat of an earlier draft", () => {
+  test("drops a repeat of an earlier draft", () => {
     expect(partitionDuplicates([buildDraft(), buildDraft()], []).duplicates).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     { kind: "other" },
     { year: null },
     { tagNames: ["Work"] },
