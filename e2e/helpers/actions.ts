@@ -42,4 +42,5 @@ export async function waitUntilStable(page: Page): Promise<void> {
     previousMarkup = markup;
     await page.waitForTimeout(150);
   }
+  throw new Error("The page was still changing after 20 attempts");
 }

@@ -33,6 +33,19 @@ export const SETTINGS_SCENES: Scene[] = [
   { name: "tag-editor", sampleData: "typical", navigate: openFromSettings(/^Tags/, /^Family,/) },
   { name: "about", navigate: openFromSettings("About") },
   {
+    name: "render-error",
+    navigate: async (page) => {
+      await page.evaluate(() => {
+        // React logs the render error, which this scene causes on purpose.
+        console.error = () => undefined;
+        window.preview.standIns.TimePicker = () => {
+          throw new Error("Injected failure");
+        };
+      });
+      await openFromSettings(/^Time/)(page);
+    },
+  },
+  {
     name: "startup-error",
     navigate: (page) =>
       page.evaluate(() => {

@@ -21,7 +21,7 @@ function getDay(name) {
   return screen.getByRole("radio", { name });
 }
 
-test("acceptance 10: the 14th has a dot and lists its event, whose notification shows the note", async () => {
+test("acceptance: the 14th has a dot and lists its event, whose notification shows the note", async () => {
   const events = [{ day: 14, month: 3, note: "Loves tulips", reminderOffsets: [0] }];
   const app = await openCalendar({ events, now: "2027-03-02T08:00" });
   await pressControl(/^Sunday 14 March/, "radio");

@@ -47,7 +47,7 @@ async function importIda() {
   return app;
 }
 
-test("acceptance 4: two contacts are added, and then shown as already added", async () => {
+test("acceptance: two contacts are added, and then shown as already added", async () => {
   await openContacts({ contacts: [IDA, OWEN] });
   await pressAndWait("Import 2 birthdays");
   expect(screen.getByText("2 added, 0 skipped")).toBeOnTheScreen();
@@ -57,7 +57,7 @@ test("acceptance 4: two contacts are added, and then shown as already added", as
   expect(screen.queryByRole("checkbox", { checked: true })).toBeNull();
 });
 
-test("acceptance 5: denied permission is explained, with a button that opens Settings", async () => {
+test("acceptance: denied permission is explained, with a button that opens Settings", async () => {
   const { device } = await openContacts({ permission: "denied" });
   expect(screen.getByText(/Allow access to Contacts in Settings/)).toBeOnTheScreen();
   await pressControl("Open Settings");

@@ -28,7 +28,7 @@ function listPortableFields(app) {
   return app.getData().events.map(({ id, createdAt, updatedAt, ...fields }) => fields);
 }
 
-test("acceptance 8: five events survive export, deletion and import", async () => {
+test("acceptance: five events survive export, deletion and import", async () => {
   const app = await renderApp({
     events: [
       { title: "Jo’el van der Lune", tagNames: ["Family", "Close"], phone: "+79001234567" },
@@ -59,7 +59,7 @@ test("acceptance 8: five events survive export, deletion and import", async () =
   expect(listPortableFields(app)).toEqual(expected);
 });
 
-test("acceptance 9: a row with month 13 is listed, and the valid rows are imported", async () => {
+test("acceptance: a row with month 13 is listed, and the valid rows are imported", async () => {
   const app = await openPreview(
     `${CSV_HEADER}\n"Vale, Mira",birthday,10,6\nUncle Ben,birthday,2,13`,
   );

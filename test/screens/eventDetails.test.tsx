@@ -33,7 +33,7 @@ test("the details show every field, the next date and both ages", async () => {
   expect(expectedTexts.filter((text) => screen.queryByText(text) === null)).toEqual([]);
 });
 
-test("acceptance 11: 29 February is shown as 28 February in a common year", async () => {
+test("acceptance: 29 February is shown as 28 February in a common year", async () => {
   await openDetails({ day: 29, month: 2, year: 2000 }, { now: "2027-02-20T08:00" });
   expect(screen.getByText("28 February 2027")).toBeOnTheScreen();
 });

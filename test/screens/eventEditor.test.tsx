@@ -25,7 +25,7 @@ async function fillNewEvent({
   await typeText("Year (optional)", year);
 }
 
-test("acceptance 2: a new birthday is counted down and has one reminder", async () => {
+test("acceptance: a new birthday is counted down and has one reminder", async () => {
   const app = await renderApp();
   await fillNewEvent();
   await pressControl("Same day", "checkbox");
@@ -38,7 +38,7 @@ test("acceptance 2: a new birthday is counted down and has one reminder", async 
   ]);
 });
 
-test("acceptance 3: 31 April is rejected and nothing is saved", async () => {
+test("acceptance: 31 April is rejected and nothing is saved", async () => {
   const app = await renderApp();
   await fillNewEvent({ day: "31", month: "April" });
   await pressControl("Save");
@@ -72,6 +72,14 @@ test("every field is saved", async () => {
     note: "Tulips",
     phone: "+447400123456",
   });
+});
+
+test("a new event is shown even if a search was active", async () => {
+  await renderApp({ events: [{}] });
+  await typeText("Search names, notes and tags", "Mira");
+  await fillNewEvent();
+  await pressControl("Save");
+  expect(screen.getByText("Test Person")).toBeOnTheScreen();
 });
 
 test("a saved event is there after a restart", async () => {

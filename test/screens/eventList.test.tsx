@@ -34,7 +34,7 @@ test("events are ordered by days left", async () => {
 });
 
 describe("search and filter", () => {
-  test("acceptance 7: searching for a tag lists only its event", async () => {
+  test("acceptance: searching for a tag lists only its event", async () => {
     await renderApp({ events: EVENTS });
     await typeText(SEARCH_LABEL, "fam");
     expect(listVisibleTitles()).toEqual(["Mum"]);
@@ -57,7 +57,7 @@ describe("search and filter", () => {
 });
 
 describe("multi-select", () => {
-  test("acceptance 6: deleting two events leaves one, with only its reminders", async () => {
+  test("acceptance: deleting two events leaves one, with only its reminders", async () => {
     const app = await renderApp({ events: EVENTS });
     await longPressEvent(/^Mum/);
     await pressControl(/^Wedding/, "checkbox");

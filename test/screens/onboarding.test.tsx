@@ -14,7 +14,7 @@ test("the first launch explains that data stays on the phone", async () => {
   expect(screen.getByText("Stays on this phone")).toBeOnTheScreen();
 });
 
-test("acceptance 1: a fresh install shows the empty list with Add and Import", async () => {
+test("acceptance: a fresh install shows the empty list with Add and Import", async () => {
   await launchFreshInstall();
   await pressControl("Add manually");
   expect(screen.getByText("No dates yet")).toBeOnTheScreen();

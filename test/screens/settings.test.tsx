@@ -116,7 +116,7 @@ describe("sound", () => {
 });
 
 describe("font size", () => {
-  test("acceptance 12: XL enlarges list titles and does not limit their lines", async () => {
+  test("acceptance: XL enlarges list titles and does not limit their lines", async () => {
     await openSettings([{ title: "Nearest", month: 4 }, {}]);
     await pressControl("Extra large", "radio");
     await openTab("Events");

@@ -38,7 +38,6 @@ function EmptyDay({ date: { day, month } }: { date: CalendarDate }): ReactElemen
       <Button
         label={t("calendar:addEvent")}
         icon={Plus}
-        variant="secondary"
         onPress={() => navigation.navigate("EventEditor", { date: { day, month } })}
       />
     </View>

@@ -47,7 +47,10 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color="mutedForeground" className={isStacked ? "" : "max-w-[62%] text-right"}>
+          <AppText
+            color="mutedForeground"
+            className={isStacked ? "" : "max-w-[62%] shrink-0 text-right"}
+          >
             {value}
           </AppText>
         ) : null}

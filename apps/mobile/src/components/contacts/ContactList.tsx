@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import SearchX from "lucide-react-native/icons/search-x";
 import UserLock from "lucide-react-native/icons/user-lock";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -12,6 +13,7 @@ import { AppText } from "../common/AppText";
 import { Banner } from "../common/Banner";
 import { BottomBar } from "../common/BottomBar";
 import { Button } from "../common/Button";
+import { IconTile } from "../common/IconTile";
 import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
 import { LIST_PROPS } from "../common/listProps";
 import { SearchField } from "../common/SearchField";
@@ -35,7 +37,8 @@ function getItemKey({ birthday }: ContactItem): string {
 
 function NoMatches({ onClear }: { onClear: () => void }): ReactElement {
   return (
-    <View className="items-center gap-1 pt-6">
+    <View className="items-center gap-2 pt-6">
+      <IconTile icon={SearchX} size="large" />
       <AppText role="heading" variant="cardTitle">
         {t("contacts:noMatches")}
       </AppText>

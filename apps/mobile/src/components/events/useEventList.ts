@@ -41,6 +41,16 @@ export function useEventList(): EventList {
   // Not a deferred value: FlashList changes its layouts during render, which must be synchronous.
   const trimmedQuery = query.trim();
 
+  // A filter must not hide events that the user has just added or imported.
+  const [knownEventCount, setKnownEventCount] = useState(events.length);
+  if (events.length !== knownEventCount) {
+    setKnownEventCount(events.length);
+    if (events.length > knownEventCount) {
+      setQuery("");
+      setTagId(null);
+    }
+  }
+
   const occurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
   // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
   const needsIndex = isSearchFocused || trimmedQuery !== "";
