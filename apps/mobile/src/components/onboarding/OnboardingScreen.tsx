@@ -52,27 +52,27 @@ export function OnboardingScreen(): ReactElement {
             ))}
           </View>
         </View>
-        <BottomBar>
-          <AppText variant="secondary" color="mutedForeground" className="text-center">
-            {t("onboarding:permissionNote")}
-          </AppText>
-          <Button
-            label={t("onboarding:importContacts")}
-            icon={Contact}
-            onPress={() => finishOnboarding("ContactsImport")}
-          />
-          <Button
-            label={t("onboarding:addManually")}
-            variant="secondary"
-            onPress={finishOnboarding}
-          />
-          <Button
-            label={t("onboarding:restore")}
-            variant="text"
-            onPress={() => finishOnboarding("ImportSources")}
-          />
-        </BottomBar>
+        <AppText variant="secondary" color="mutedForeground" className="px-4 text-center">
+          {t("onboarding:permissionNote")}
+        </AppText>
       </ScrollView>
+      <BottomBar>
+        <Button
+          label={t("onboarding:importContacts")}
+          icon={Contact}
+          onPress={() => finishOnboarding("ContactsImport")}
+        />
+        <Button
+          label={t("onboarding:addManually")}
+          variant="secondary"
+          onPress={finishOnboarding}
+        />
+        <Button
+          label={t("onboarding:restore")}
+          variant="text"
+          onPress={() => finishOnboarding("ImportSources")}
+        />
+      </BottomBar>
     </HeaderlessScreen>
   );
 }
