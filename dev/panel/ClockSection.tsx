@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
 import { MILLISECONDS_PER_DAY } from "@candleday/domain/date/calendarDate";
@@ -15,7 +15,10 @@ export function ClockSection({ preview }: { preview: Preview }): ReactElement {
   const { clock, device } = preview.standIns;
   const { timeZone } = useStore(clock.store);
 
+  const [typedValue, setTypedValue] = useState<string | null>(null);
+
   function setLocalTime(value: string): void {
+    setTypedValue(value);
     // The input reports an empty value or a short year while the user is typing.
     if (value >= "1970") preview.moveClock(getTimestamp(parseIsoDateTime(value), timeZone));
   }
@@ -32,7 +35,8 @@ export function ClockSection({ preview }: { preview: Preview }): ReactElement {
         <input
           type="datetime-local"
           max="9999-12-31T23:59"
-          value={formatIsoDateTime(getLocalNow(clock))}
+          value={typedValue ?? formatIsoDateTime(getLocalNow(clock))}
+          onBlur={() => setTypedValue(null)}
           onChange={({ target }) => setLocalTime(target.value)}
         />
       </label>

@@ -21,11 +21,11 @@ export const SETTINGS_SCENES: Scene[] = [
       await scrollScreen(page, 5000);
     },
   },
-  { name: "settings-defaults", sampleData: "typical", navigate: openFromSettings(/^Default/) },
+  { name: "settings-defaults", sampleData: "typical", navigate: openFromSettings(/^Default days/) },
   {
     name: "settings-defaults-applied",
     sampleData: "typical",
-    navigate: openFromSettings(/^Default/, "Apply to all events", "Apply"),
+    navigate: openFromSettings(/^Default days/, "Apply to all events", "Apply"),
   },
   { name: "settings-sound", navigate: openFromSettings(/^Sound/) },
   { name: "tags", sampleData: "longContent", navigate: openFromSettings(/^Tags/) },
@@ -42,7 +42,7 @@ export const SETTINGS_SCENES: Scene[] = [
           throw new Error("Injected failure");
         };
       });
-      await openFromSettings(/^Time/)(page);
+      await openFromSettings(/^Default time/)(page);
     },
   },
   {

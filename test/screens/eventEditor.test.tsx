@@ -106,6 +106,12 @@ test("an error disappears once the field is corrected", async () => {
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
+test("a hint appears when the title and date are already stored", async () => {
+  await renderApp({ events: [{ title: "test person" }] });
+  await fillNewEvent();
+  expect(screen.getByText(/^You already have an event/)).toBeOnTheScreen();
+});
+
 test("a counter appears near the length limit", async () => {
   await renderApp();
   await fillNewEvent({ title: "a".repeat(70) });

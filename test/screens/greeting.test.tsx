@@ -88,6 +88,12 @@ test("an empty message cannot be sent", async () => {
   expect(screen.getByRole("button", { name: "Send as SMS" })).toBeDisabled();
 });
 
+test("one tap shortens the name to its first word", async () => {
+  await openComposer();
+  await pressControl("Use just “Mira”");
+  expect(getMessageInput()).toHaveDisplayValue(/^Happy birthday, Mira! /);
+});
+
 test("another wish is one tap away", async () => {
   await openComposer();
   await pressControl(OTHER_WISH);

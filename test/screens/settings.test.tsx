@@ -60,7 +60,7 @@ describe("notifications", () => {
 
   test("a new event starts with the default offsets and time", async () => {
     const app = await openSettings();
-    await pressControl(/^Default/);
+    await pressControl(/^Default days/);
     await pressControl("7 days before", "checkbox");
     await pressControl(/^Time/);
     await typeText("Time picker", "07:15");
@@ -72,7 +72,7 @@ describe("notifications", () => {
 
   test("Apply to all events reschedules the stored events", async () => {
     const app = await openSettings([{ reminderOffsets: [14], reminderTime: "20:00" }]);
-    await pressControl(/^Default/);
+    await pressControl(/^Default days/);
     await pressControl("Apply to all events");
     await answerDialog(app, "Apply");
     expect(listPendingReminders(app).map(({ fireAt }) => fireAt)).toEqual([

@@ -51,6 +51,14 @@ test("Insert name puts the placeholder at the cursor", async () => {
   expect(screen.getByLabelText("Wish")).toHaveDisplayValue("Hello {name}!");
 });
 
+test("Insert name adds a space after a word", async () => {
+  await openWishes();
+  await pressControl("Add wish");
+  await typeText("Wish", "Hi");
+  await pressControl("Insert name");
+  expect(screen.getByLabelText("Wish")).toHaveDisplayValue("Hi {name}");
+});
+
 test("the user's wish can be edited", async () => {
   const app = await openWishes();
   await addWish("First");

@@ -5,3 +5,9 @@ import type { EventFields } from "./event";
 export function getDuplicateKey(event: Pick<EventFields, "title" | "day" | "month">): string {
   return `${event.month}-${event.day}-${foldCase(event.title)}`;
 }
+
+export function hasDuplicate(events: readonly EventFields[], candidate: EventFields): boolean {
+  const key = getDuplicateKey(candidate);
+  // Comparing the day first avoids folding every title.
+  return events.some((event) => event.day === candidate.day && getDuplicateKey(event) === key);
+}

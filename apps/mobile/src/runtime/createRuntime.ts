@@ -27,7 +27,7 @@ async function createAppContext(services: Services): Promise<AppContext> {
     return {
       ...syncContext,
       deviceStore: createDeviceStore(services),
-      noticeStore: createNoticeStore(),
+      noticeStore: createNoticeStore(dataStore),
       pickedFileStore: createPickedFileStore(),
       requestSync: startSync(syncContext),
     };

@@ -111,3 +111,10 @@ test("an event past MAX_EVENT_COUNT is refused", async () => {
   const context = await createTestContext({ events: Array(MAX_EVENT_COUNT).fill({}) });
   await expect(addEvents(context, [buildDraft()])).rejects.toThrow(EventLimitError);
 });
+
+test("a change to the events removes the import result", async () => {
+  const context = await createTestContext();
+  context.noticeStore.setState({ message: "9 added, 0 skipped" });
+  await addEvents(context, [buildDraft()]);
+  expect(context.noticeStore.getState().message).toBeNull();
+});

@@ -8,12 +8,13 @@ import { useAppContext, useDeviceLocale } from "../../runtime/useAppContext";
 import { ListRow } from "./ListRow";
 
 type TimeRowProps = {
+  label?: string;
   /** "HH:mm". */
   value: string;
   onChange: (value: string) => void;
 };
 
-export function TimeRow({ value, onChange }: TimeRowProps): ReactElement {
+export function TimeRow({ label = t("time.label"), value, onChange }: TimeRowProps): ReactElement {
   const { TimePicker } = useAppContext().services;
   const { uses24HourClock } = useDeviceLocale();
   const [isOpen, setIsOpen] = useState(false);
@@ -21,7 +22,7 @@ export function TimeRow({ value, onChange }: TimeRowProps): ReactElement {
     <View>
       <ListRow
         icon={Clock}
-        label={t("time.label")}
+        label={label}
         value={formatTime(value, uses24HourClock)}
         aria-expanded={isOpen}
         onPress={() => {

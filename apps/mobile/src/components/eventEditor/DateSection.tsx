@@ -17,7 +17,8 @@ import type { EventForm } from "./useEventForm";
 
 type DateSectionProps = Pick<ViewProps, "onLayout"> & { form: EventForm; dayRef: Ref<TextInput> };
 
-function getHint({ day, month, year }: EventForm["values"]): string | null {
+function getHint({ values: { day, month, year }, isDuplicate }: EventForm): string | null {
+  if (isDuplicate) return t("editor:duplicateHint");
   if (Number(day) === 29 && month === 2) return t("editor:leapDayHint");
   return year === "" ? t("editor:yearHint") : null;
 }
@@ -37,7 +38,7 @@ export function DateSection({ form, dayRef, onLayout }: DateSectionProps): React
   return (
     <Section
       title={t("editor:date")}
-      footnote={errors.length > 0 ? null : getHint(values)}
+      footnote={errors.length > 0 ? null : getHint(form)}
       onLayout={onLayout}
     >
       <View className={isStacked ? "gap-2" : "flex-row gap-2"}>

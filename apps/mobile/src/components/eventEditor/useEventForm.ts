@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { hasDuplicate } from "@candleday/domain/event/getDuplicateKey";
 import {
   type EventFormErrorCode,
   type EventFormErrors,
@@ -21,6 +22,8 @@ export type EventForm = {
   values: EventFormValues;
   changeValues: (change: Partial<EventFormValues>) => void;
   getError: (field: FieldName) => string | undefined;
+  /** True when another stored event has the same title, day and month. */
+  isDuplicate: boolean;
 };
 
 function formatError(code: EventFormErrorCode, currentYear: number): string {
@@ -38,6 +41,9 @@ export function useEventForm(
   const [initialValues] = useState(() =>
     getInitialFormValues(context.dataStore.getState(), params),
   );
+  const [otherEvents] = useState(() =>
+    context.dataStore.getState().events.filter(({ id }) => id !== params.eventId),
+  );
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const commitForm = useModalForm(JSON.stringify(values) !== JSON.stringify(initialValues));
@@ -45,6 +51,8 @@ export function useEventForm(
   // Errors first appear on Save, and from then on follow the typing.
   const result = parseEventForm(values, { currentYear, regionCode });
   const errors: EventFormErrors = hasSubmitted && result.status === "invalid" ? result.errors : {};
+
+  const isDuplicate = result.status === "valid" && hasDuplicate(otherEvents, result.draft);
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -61,6 +69,7 @@ export function useEventForm(
 
   return {
     values,
+    isDuplicate,
     changeValues: (change) => setValues((current) => ({ ...current, ...change })),
     getError: (field) => errors[field] && formatError(errors[field], currentYear),
   };

@@ -17,6 +17,12 @@ export function useListScroll({
   useScrollToTop(listRef);
   // biome-ignore lint/correctness/useExhaustiveDependencies: query and tagId are the triggers.
   useEffect(() => listRef.current?.scrollToTop(), [query, tagId]);
-  useEffect(() => noticeStore.subscribe(() => listRef.current?.scrollToTop()), [noticeStore]);
+  useEffect(
+    () =>
+      noticeStore.subscribe(({ message }) => {
+        if (message !== null) listRef.current?.scrollToTop();
+      }),
+    [noticeStore],
+  );
   return listRef;
 }

@@ -12,6 +12,7 @@ import { AppText } from "../common/AppText";
 import { AppTextInput } from "../common/AppTextInput";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
+import { TextButton } from "../common/TextButton";
 
 function RecipientRow({ event }: { event: CalendarEvent }): ReactElement {
   const { daysLeft, age } = getNextOccurrence(event, useToday());
@@ -43,6 +44,8 @@ type RecipientCardProps = {
 
 export function RecipientCard({ event, name, onChangeName }: RecipientCardProps): ReactElement {
   const { isStacked } = useTheme();
+  const firstName = name.trim().split(/\s+/)[0] ?? "";
+  const canShorten = name === event?.title && firstName !== name;
   return (
     <Card>
       {event && <RecipientRow event={event} />}
@@ -60,6 +63,12 @@ export function RecipientCard({ event, name, onChangeName }: RecipientCardProps)
           style={{ textAlign: isStacked ? "left" : "right" }}
         />
       </View>
+      {canShorten && (
+        <TextButton
+          label={t("greeting:useFirstName", { firstName })}
+          onPress={() => onChangeName(firstName)}
+        />
+      )}
     </Card>
   );
 }

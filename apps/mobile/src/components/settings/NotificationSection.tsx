@@ -48,6 +48,7 @@ export function NotificationSection(): ReactElement {
           onPress={() => navigation.navigate("ReminderDefaults")}
         />
         <TimeRow
+          label={t("settings:defaults.time")}
           value={settings.defaultTime}
           onChange={(defaultTime) => changeSettings({ defaultTime })}
         />

@@ -22,7 +22,9 @@ export function WishEditorScreen({ route }: ScreenProps<"WishEditor">): ReactEle
 
   function insertPlaceholder(): void {
     const { start, end } = selectionRef.current ?? { start: text.length, end: text.length };
-    setText(text.slice(0, start) + NAME_PLACEHOLDER + text.slice(end));
+    const prefix = text.slice(0, start);
+    const separator = /[\p{L}\p{N},]$/u.test(prefix) ? " " : "";
+    setText(prefix + separator + NAME_PLACEHOLDER + text.slice(end));
     inputRef.current?.focus();
   }
 
