@@ -14,6 +14,7 @@ describe("parseDateCell", () => {
     "14th of March, 1990",
     "March 14th, 1990",
     "Mar. 14, 1990",
+    "March 14 (1990)",
     "14-Mar-90",
     "14 Mar '90",
     "14MAR1990",
@@ -32,15 +33,22 @@ describe("parseDateCell", () => {
     });
   });
 
-  test.each(["--03-04", "--0304", "4 March", "March 4th", "04-Mar", "3月4日", "4 March ????"])(
-    "reads %s as 4 March without a year",
-    (text) => {
-      expect(parseDateCell(text, 2027)).toEqual({
-        type: "ordered",
-        date: { day: 4, month: 3, year: null },
-      });
-    },
-  );
+  test.each([
+    "--03-04",
+    "--0304",
+    "4 March",
+    "March 4th",
+    "04-Mar",
+    "3月4日",
+    "4 March ????",
+    "0000-03-04",
+    "4 March 0000",
+  ])("reads %s as 4 March without a year", (text) => {
+    expect(parseDateCell(text, 2027)).toEqual({
+      type: "ordered",
+      date: { day: 4, month: 3, year: null },
+    });
+  });
 
   test.each([
     ["03/04/1995", 1995],
@@ -71,6 +79,7 @@ describe("parseDateCell", () => {
     "March",
     "soon",
     "14 Jui",
+    "March 14 (37)",
     "1/2/3/4",
     "#####",
     "14 March or April",

@@ -20,6 +20,8 @@ const SPREADSHEET_EPOCH = { year: 1899, month: 12, day: 30 };
 
 // The patterns apply to upper-case text.
 const TIME_SUFFIX = /(?:T|,? )\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)? ?(?:[AP]M|Z|UTC|[+-]\d\d:?\d\d)?$/;
+/** Four digits only, since two digits in parentheses can be an age. */
+const PARENTHESIZED_YEAR = /\((\d{4})\)/;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,]0+)?$/;
 const COMPACT_ISO_DATE = /^(19\d\d|20\d\d|1604)(\d\d)(\d\d)$/;
 /** "--03-14" and "--0314" from vCard, and "3月14日". */
@@ -33,8 +35,13 @@ function createOrderedDate(day: string, month: string | number, year: number | n
   return { type: "ordered", date: { day: Number(day), month: Number(month), year } };
 }
 
-function isYearToken(token: string): boolean {
-  return token.length === 4 || Number(token) > 31;
+/** Address books write "0000" for an unknown year. */
+function parseYearToken(token: string, currentYear: number): number | null {
+  return token === "0000" ? null : parseYear(token, currentYear);
+}
+
+export function isYearToken(token: string): boolean {
+  return token.length >= 4 || Number(token) > 31;
 }
 
 function parseWithMonthName(
@@ -47,20 +54,20 @@ function parseWithMonthName(
   // A lone year, as in "March 1990", is not a day.
   if (!second) return isYearToken(first) ? null : createOrderedDate(first, month, null);
   const [day, year] = first.length === 4 ? [second, first] : [first, second];
-  return createOrderedDate(day, month, parseYear(year, currentYear));
+  return createOrderedDate(day, month, parseYearToken(year, currentYear));
 }
 
 function parseNumbers(numbers: string[], text: string, currentYear: number): DateCell | null {
   const [first = "", second = "", third] = numbers;
   if (numbers.length < 2 || numbers.length > 3 || second.length > 2) return null;
   if (third && third.length <= 2 && first.length === 4) {
-    return createOrderedDate(third, second, Number(first));
+    return createOrderedDate(third, second, parseYearToken(first, currentYear));
   }
   if (first.length > 2) return null;
   return {
     type: "unordered",
     numbers: [Number(first), Number(second)],
-    year: third ? parseYear(third, currentYear) : null,
+    year: third ? parseYearToken(third, currentYear) : null,
     separator: /\d(\D)/.exec(text)?.[1] ?? "",
   };
 }
@@ -68,7 +75,7 @@ function parseNumbers(numbers: string[], text: string, currentYear: number): Dat
 /** Returns null when `cell` is not recognizable as a date. */
 export function parseDateCell(cell: string, currentYear: number): DateCell | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
-  const text = foldForSearch(cell).replace(TIME_SUFFIX, "");
+  const text = foldForSearch(cell).replace(TIME_SUFFIX, "").replace(PARENTHESIZED_YEAR, " $1");
 
   const serialNumber = SERIAL_NUMBER.exec(text)?.[1];
   if (serialNumber) {

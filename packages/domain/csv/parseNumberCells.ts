@@ -2,6 +2,8 @@ import { formatIsoTime, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../date/localD
 
 const INTEGER_PATTERN = /^(-?\d+(?:[.,]\d+)?(?:e\+?\d+)?)(?:st|nd|rd|th|\.)?$/i;
 const CLOCK_TIME_PATTERN = /^(\d{1,2})(?:[:.h](\d{2})(?::\d{2})?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
+/** A spreadsheet's number format writes 1990 as "1,990", "1.990" or "1 990". */
+const GROUPED_YEAR_PATTERN = /^([12])[,.'’\s](\d{3})$/;
 const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 
 /** Accepts "14", "14.0", "1.4E+01", "14th" and full-width digits. Returns null for other text. */
@@ -15,7 +17,7 @@ export function parseInteger(text: string): number | null {
 /** A two-digit year is the latest such year up to `currentYear`. */
 export function parseYear(text: string, currentYear: number): number | null {
   const twoDigits = /^'?(\d{2})$/.exec(text)?.[1];
-  if (twoDigits === undefined) return parseInteger(text);
+  if (twoDigits === undefined) return parseInteger(text.replace(GROUPED_YEAR_PATTERN, "$1$2"));
   return currentYear - ((currentYear - Number(twoDigits)) % 100);
 }
 
