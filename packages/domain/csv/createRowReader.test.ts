@@ -39,6 +39,18 @@ describe("a row of the app's own format", () => {
     expect(parseCsvLines([CSV_HEADER, `Ida,,9,5,${year}`]).drafts).toMatchObject([{ year: null }]);
   });
 
+  test.each(["1,990", "1 990", "1\u00a0990", "1.990"])("reads the grouped year %j", (year) => {
+    const { drafts } = parseCsvLines([CSV_HEADER, `Ida,,9,5,"${year}"`]);
+
+    expect(drafts).toMatchObject([{ year: 1990 }]);
+  });
+
+  test("keeps commas and semicolons inside tag names", () => {
+    const { drafts } = parseCsvLines([CSV_HEADER, 'Ida,,9,5,,"Family, Close|Work; Golf"']);
+
+    expect(drafts).toMatchObject([{ tagNames: ["Family, Close", "Work; Golf"] }]);
+  });
+
   test("takes the user's defaults when offsets and time are empty", () => {
     const { drafts } = parseCsvLines([CSV_HEADER, "Ida,,9,5"], {
       defaultOffsets: [7],
@@ -105,6 +117,31 @@ describe("a row of a personal sheet", () => {
     });
   });
 
+  test.each(["Family, Close", "Family; Close", "Family|Close"])("splits the tags %j", (tags) => {
+    const { drafts } = parseCsvLines(["Name,Birthday,Tags", `Ida,9 May,"${tags}"`]);
+
+    expect(drafts).toMatchObject([{ tagNames: ["Family", "Close"] }]);
+  });
+
+  test.each(["1990", "90"])("prefers the year column's %s to the year of entry", (year) => {
+    const { drafts } = parseCsvLines(["Name,Birthday,Year", `Ida,14/03/2027,${year}`]);
+
+    expect(drafts).toMatchObject([{ day: 14, month: 3, year: 1990 }]);
+  });
+
+  test.each(["10", "2026"])("keeps the date's year beside the school year %s", (year) => {
+    const { drafts } = parseCsvLines(["Name,Birthday,Year", `Ida,14/03/2012,${year}`]);
+
+    expect(drafts).toMatchObject([{ year: 2012 }]);
+  });
+
+  test("imports a date later this year with a warning", () => {
+    expect(parseCsvLines(["Name,Birthday", "Ida,14/03/27", "Owen,15/03/27"])).toMatchObject({
+      drafts: [{ year: 2027 }, { year: 2027 }],
+      warnings: [{ rowNumber: 3, code: "dateInFuture", value: "15/03/27" }],
+    });
+  });
+
   test("imports a serial number with a warning", () => {
     expect(parseCsvLines(["Name,Birthday", "Mira,34860"])).toMatchObject({
       drafts: [{ day: 10, month: 6, year: 1995 }],
@@ -148,6 +185,12 @@ describe("a row of a contacts export", () => {
     expect(drafts).toMatchObject([{ title: "Acme" }]);
   });
 
+  test("takes File As as the title of a contact without a name", () => {
+    const { drafts } = parseCsvLines(["First Name,Nickname,File As,Birthday", ",,Granny,--05-09"]);
+
+    expect(drafts).toMatchObject([{ title: "Granny" }]);
+  });
+
   test("keeps its valid date when another is invalid", () => {
     expect(
       parseCsvLines([OLD_GOOGLE_HEADER, "Ida,,,,,spring,,,,,,,Anniversary,2018-08-04"]),
@@ -168,12 +211,12 @@ describe("a row of a contacts export", () => {
     expect(drafts).toMatchObject([{ title: "Ida Marsh", phone: "+447400123456" }]);
   });
 
-  test.each(["", "0/0/00", "0.0.00", "00/00/0000"])(
+  test.each(["", "0/0/00", "0.0.00", "00/00/0000", "00. 0. 0.", "1/1/4501", "4501-01-01"])(
     "is counted as undated when its date is %j",
     (date) => {
       const result = parseCsvLines([
-        "First Name,Middle Name,Last Name,Birthday",
-        `Front,,Desk,${date}`,
+        "Title,First Name,Middle Name,Last Name,Mobile Phone,Categories,Birthday",
+        `,Front,,Desk,,,${date}`,
       ]);
 
       expect(result).toMatchObject({ drafts: [], errors: [], undatedContactCount: 1 });

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "../date/calendarDate";
 import type { EventDate, EventDraft } from "../event/event";
 import { createEventFieldsSchema, type EventErrorCode } from "../event/eventSchema";
 import type { CellIssue, CsvImportOptions, DateOrder } from "./csvImport";
@@ -6,13 +7,8 @@ import { getCell } from "./getCell";
 import type { RowDate } from "./listRowDates";
 import type { CsvColumns } from "./mapColumns";
 import type { UnorderedDate } from "./parseDateCell";
-import {
-  type RowContext,
-  type RowFields,
-  readKind,
-  readNote,
-  readRowFields,
-} from "./readRowFields";
+import { type RowContext, type RowFields, readNote, readRowFields } from "./readRowFields";
+import { readRowKind } from "./readRowKind";
 
 type RowResult = Pick<RowContext, "errors" | "warnings"> & { drafts: EventDraft[] };
 
@@ -37,6 +33,10 @@ function getIssueValue(code: EventErrorCode, date: EventDate, row: RowContext): 
     default:
       return "";
   }
+}
+
+function isLaterThisYear({ day, month, year }: EventDate, today: CalendarDate): boolean {
+  return year === today.year && (month === today.month ? day > today.day : month > today.month);
 }
 
 function removeRepeatedIssues<Code>(issues: CellIssue<Code>[]): CellIssue<Code>[] {
@@ -69,7 +69,7 @@ export function createRowReader(
     const previousErrorCount = row.errors.length;
     const date = readDate(row, rowDate);
     if (!date) return null;
-    const kind = rowDate.kind ?? readKind(row);
+    const { kind, label } = rowDate.kind ? rowDate : readRowKind(row);
     // A plain literal: validating an object built by spreading takes half as long again.
     const result = schema.safeParse({
       title: fields.title,
@@ -77,7 +77,7 @@ export function createRowReader(
       day: date.day,
       month: date.month,
       year: date.year,
-      note: readNote(row, rowDate.label),
+      note: readNote(row, label),
       phone: fields.phone,
       reminderOffsets: fields.reminderOffsets,
       reminderTime: fields.reminderTime,
@@ -88,7 +88,12 @@ export function createRowReader(
       row.errors.push({ code, value: getIssueValue(code, date, row) });
     }
     const isValid = result.success && row.errors.length === previousErrorCount;
-    return isValid ? { ...result.data, tagNames: fields.tagNames } : null;
+    if (!isValid) return null;
+    // A two-digit year can mean the previous century, and a spreadsheet adds the year of entry.
+    if (columns.dialect !== "candleday" && isLaterThisYear(date, options.today)) {
+      row.warnings.push({ code: "dateInFuture", value: rowDate.text });
+    }
+    return { ...result.data, tagNames: fields.tagNames };
   }
 
   return (cells, dates) => {

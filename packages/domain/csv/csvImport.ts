@@ -29,13 +29,14 @@ export type CsvErrorCode =
   | "tooManyCells"
   | "aboveHeader";
 
-/** The row is imported with a change. */
+/** The row is imported with a change, or with a value that needs checking. */
 export type CsvWarningCode =
   | "phoneOmitted"
   | "titleShortened"
   | "noteShortened"
   | "tagNameShortened"
   | "kindUnknown"
+  | "dateInFuture"
   | "dateFromSerialNumber";
 
 /** `value` is the cell text that caused the issue. */
@@ -51,7 +52,7 @@ export type ParsedCsv = {
   warnings: RowIssue<CsvWarningCode>[];
   /** Rows of a contacts export that hold no date. */
   undatedContactCount: number;
-  /** Columns that hold values and map to no field. Empty for a contacts export. */
+  /** Columns with values that are not imported. Empty for a contacts export. */
   ignoredColumnNames: string[];
 };
 

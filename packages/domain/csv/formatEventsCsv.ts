@@ -4,7 +4,7 @@ import type { CalendarEvent } from "../event/event";
 import { getTagsByIds, indexTagsById, TAG_SEPARATOR, type Tag } from "../tag/tag";
 import { escapeFormula } from "./formulaEscape";
 
-const HEADER = [
+export const EXPORT_HEADER = [
   "title",
   "kind",
   "day",
@@ -40,5 +40,5 @@ export function formatEventsCsv(events: readonly CalendarEvent[], tags: readonly
       escapeFormula(event.customNotificationText ?? ""),
     ];
   });
-  return BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { newline: LINE_END }) + LINE_END;
+  return BYTE_ORDER_MARK + Papa.unparse([EXPORT_HEADER, ...rows], { newline: LINE_END }) + LINE_END;
 }

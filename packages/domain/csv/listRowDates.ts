@@ -1,11 +1,12 @@
 import type { EventKind } from "../event/event";
 import type { CellIssue, CsvErrorCode } from "./csvImport";
-import { GOOGLE_VALUE_SEPARATOR, getCell, getCellAt, isBlankValue } from "./getCell";
+import { getCell, getCellAt, isBlankValue, isOutlookEmptyDate, splitGoogleValues } from "./getCell";
 import type { CsvColumns } from "./mapColumns";
-import { type DateCell, parseDateCell } from "./parseDateCell";
+import { type DateCell, isYearToken, parseDateCell } from "./parseDateCell";
 import { parseKind } from "./parseKind";
 import { parseMonthName } from "./parseMonthName";
 import { parseInteger, parseYear } from "./parseNumberCells";
+import type { CsvRow } from "./readCsvTable";
 
 type InvalidDate = { type: "invalid"; error: CellIssue<CsvErrorCode> };
 
@@ -18,13 +19,10 @@ export type RowDate = {
   label: string;
 };
 
-/** Outlook writes "0/0/00", or its equivalent in the system's format, for no date. */
-const ZERO_DATE = /^0+[./-]0+[./-]0+$/;
-/** "None" as newer versions of Outlook store it. */
-const OUTLOOK_NO_DATE = /^0?1[./-]0?1[./-]4501$/;
+export type DatedRow = CsvRow & { dates: RowDate[] };
 
 function hasDateText(text: string): boolean {
-  return !isBlankValue(text) && !ZERO_DATE.test(text) && !OUTLOOK_NO_DATE.test(text);
+  return !isBlankValue(text) && !isOutlookEmptyDate(text);
 }
 
 function createInvalidDate(code: CsvErrorCode, value: string): InvalidDate {
@@ -45,15 +43,28 @@ function parseDayAndMonth(dayText: string, monthText: string): RowDate["value"] 
   return { type: "ordered", date: { day, month, year: null } };
 }
 
-/** Takes the year from its own column when the date has none. */
-function addYear(value: RowDate["value"], text: string, currentYear: number): RowDate["value"] {
-  if (value.type === "invalid" || isBlankValue(text)) return value;
-  if ((value.type === "unordered" ? value.year : value.date.year) !== null) return value;
-  const year = parseYear(text, currentYear);
-  if (year === null) return createInvalidDate("yearInvalid", text);
+export function getDateYear(value: DateCell): number | null {
+  return value.type === "unordered" ? value.year : value.date.year;
+}
+
+function replaceYear(value: RowDate["value"], year: number | null): RowDate["value"] {
+  if (value.type === "invalid") return value;
   return value.type === "unordered"
     ? { ...value, year }
     : { ...value, date: { ...value.date, year } };
+}
+
+/** Takes the year column's `text` when the date has no year or a later one. */
+function addYear(value: RowDate["value"], text: string, currentYear: number): RowDate["value"] {
+  if (value.type === "invalid" || isBlankValue(text)) return value;
+  const year = parseYear(text, currentYear);
+  const dateYear = getDateYear(value);
+  if (dateYear === null) {
+    return year === null ? createInvalidDate("yearInvalid", text) : replaceYear(value, year);
+  }
+  // A spreadsheet completes "14/3" with the year of entry. A small number is a school year.
+  const isEarlierYear = year !== null && year < dateYear && isYearToken(text);
+  return isEarlierYear ? replaceYear(value, year) : value;
 }
 
 function readMainDate(cells: string[], columns: CsvColumns, currentYear: number): RowDate | null {
@@ -70,20 +81,20 @@ function readMainDate(cells: string[], columns: CsvColumns, currentYear: number)
     : parseDayAndMonth(dayText, monthText);
   return {
     text: isWholeDate ? dateText : `${dayText} ${monthText}`,
-    value: addYear(value, getCell(cells, columns, "year"), currentYear),
+    value: addYear(
+      columns.isNextOccurrence ? replaceYear(value, null) : value,
+      getCell(cells, columns, "year"),
+      currentYear,
+    ),
     kind: null,
     label: "",
   };
 }
 
-function splitValues(cell: string): string[] {
-  return cell.split(GOOGLE_VALUE_SEPARATOR).map((value) => value.trim());
-}
-
 function listLabelledTexts(cells: string[], columns: CsvColumns): [string, string][] {
   const eventTexts = columns.eventColumns.flatMap(({ labelIndex, valueIndex }) => {
-    const labels = splitValues(getCellAt(cells, labelIndex));
-    return splitValues(getCellAt(cells, valueIndex)).map((text, index): [string, string] => [
+    const labels = splitGoogleValues(getCellAt(cells, labelIndex));
+    return splitGoogleValues(getCellAt(cells, valueIndex)).map((text, index): [string, string] => [
       (labels[index] ?? labels[0] ?? "").replace(/^\* /, ""),
       text,
     ]);

@@ -28,6 +28,27 @@ describe("the header of a personal sheet", () => {
     ["Description,When", "Mira Vale,1995-06-10"],
     ["Name,Birthday (dd/mm/yyyy)", "Mira Vale,10/06/1995"],
     ["Name,Birthday MM/DD/YYYY", "Mira Vale,06/10/1995"],
+    ["Employee Name,Start Date,Employee DOB", "Mira Vale,2020-01-15,1995-06-10"],
+    ["Name,Date,Actual Birthday", "Mira Vale,2026-01-15,1995-06-10"],
+    ["Name,Date,Birthday gift", "Mira Vale,1995-06-10,Tulips"],
+    ["Name,Date,Spouse's birthday", "Mira Vale,1995-06-10,1990-01-02"],
+    ["Employee,Spouse DOB,Employee DOB", "Mira Vale,1990-01-02,1995-06-10"],
+    ["Parent Name,Child Name,Child DOB", "Ida Marsh,Mira Vale,1995-06-10"],
+    ["Parent first name,Child first name,Child surname,DOB", "Ida,Mira,Vale,1995-06-10"],
+    ["First Name,Last Name,Child,Child's birthday", "Ida,Marsh,Mira Vale,1995-06-10"],
+    ["Contact Name,Student,Birthday", "Ida Marsh,Mira Vale,1995-06-10"],
+    ["Title,Contact Name,Birthday", "Dr.,Mira Vale,1995-06-10"],
+    ["Employee,Employee Name,Birthday", "E104,Mira Vale,1995-06-10"],
+    ["Last Name,Preferred Name,DOB", "Vale,Mira,1995-06-10"],
+    ["Last Name,Nickname,DOB", "Vale,Mira,1995-06-10"],
+    ["Family Name,Child,Birthday", "Vale,Mira,1995-06-10"],
+    ["Name 👤,Birthday 🎂", "Mira Vale,1995-06-10"],
+    ["Kid,Bday ❤️", "Mira Vale,1995-06-10"],
+    ["Family Member,Birthday", "Mira Vale,1995-06-10"],
+    ["Relative,Birthday", "Mira Vale,1995-06-10"],
+    ["Name/Event,Date", "Mira Vale,1995-06-10"],
+    ["Name,Birth,Phone", "Mira Vale,1995-06-10,"],
+    ["Name,Geb.,Telefon", "Mira Vale,10. Juni 1995,"],
   ])("is understood as %s", (header, row) => {
     expect(parseCsvLines([header, row])).toMatchObject({
       drafts: [{ title: "Mira Vale", kind: "birthday", day: 10, month: 6, year: 1995 }],
@@ -51,9 +72,30 @@ describe("the header of a personal sheet", () => {
     ]);
   });
 
-  test("names the columns whose values are not imported", () => {
-    const result = parseCsvLines(["Name,Birthday,Age,Gift,Name,", "Ida,9 May,64,,Owen,x"]);
+  test.each(["Name,Work Anniversary", "Nom,Anniversaire de mariage ou fête"])(
+    "yields an anniversary from %s",
+    (header) => {
+      const { drafts } = parseCsvLines([header, "Ida,2018-08-04"]);
 
-    expect(result.ignoredColumnNames).toEqual(["Age", "Name", "#6"]);
+      expect(drafts).toMatchObject([{ kind: "anniversary", year: 2018 }]);
+    },
+  );
+
+  test("reads Aniversario as an anniversary beside Cumpleaños", () => {
+    const { drafts } = parseCsvLines(["Nombre,Aniversario,Cumpleaños", "Ida,2018-08-04,"]);
+
+    expect(drafts).toMatchObject([{ kind: "anniversary" }]);
+  });
+
+  test("puts a middle name between Name and Surname", () => {
+    const { drafts } = parseCsvLines(["Name,Middle name,Surname,Birthday", "Owen,J.,Pike,9 May"]);
+
+    expect(drafts).toMatchObject([{ title: "Owen J. Pike" }]);
+  });
+
+  test("does not take the year of a next birthday as the year of birth", () => {
+    const { drafts } = parseCsvLines(["Name,Next birthday,Age", "Ida,2 January 2028,37"]);
+
+    expect(drafts).toMatchObject([{ kind: "birthday", day: 2, month: 1, year: null }]);
   });
 });

@@ -1,12 +1,10 @@
 import type { DateOrder } from "./csvImport";
-import {
-  ADDRESS_BOOK_KEY_PATTERN,
-  type CsvField,
-  GOOGLE_KEY_PATTERN,
-  getHeaderKey,
-  HEADER_KEYS_BY_FIELD,
-  QUALIFIED_KEY_PATTERNS,
-} from "./headerNames";
+import { detectDialect } from "./detectDialect";
+import { type CsvField, getHeaderKey, HEADER_KEYS_BY_FIELD } from "./headerNames";
+import { matchQualifiedDates, matchQualifiedNames } from "./matchQualifiedKeys";
+
+/** A pair such as Google's "Event 1 - Label" and "Event 1 - Value". `labelIndex` can be -1. */
+type LabelledColumn = { labelIndex: number; valueIndex: number };
 
 export type CsvColumns = {
   /** "candleday" is validated strictly. The others shorten long text to keep the date. */
@@ -14,18 +12,20 @@ export type CsvColumns = {
   headerNames: string[];
   /** Only `phone` has several indexes, in order of preference. */
   indexesByField: Map<CsvField, number[]>;
-  /** Google's "Event N - Label" and "Event N - Value" pairs. `labelIndex` is -1 when absent. */
-  eventColumns: { labelIndex: number; valueIndex: number }[];
+  eventColumns: LabelledColumn[];
+  phoneColumns: LabelledColumn[];
+  /** True for "Next birthday", whose year is not the year of birth. */
+  isNextOccurrence: boolean;
   /** The order that a header such as "Birthday (dd/mm/yyyy)" declares. */
   declaredDateOrder: DateOrder | null;
 };
 
-type IndexesByField = CsvColumns["indexesByField"];
+export type IndexesByField = CsvColumns["indexesByField"];
 
-const NAME_FIELDS: CsvField[] = ["name", "firstName", "lastName"];
-const TITLE_FIELDS: CsvField[] = [...NAME_FIELDS, "title", "nickname"];
+const TITLE_FIELDS: CsvField[] = ["name", "firstName", "lastName", "title", "nickname", "fileAs"];
 const DATE_FIELDS: CsvField[] = ["birthday", "anniversary", "date"];
 const FALLBACK_TITLE_KEYS = ["EVENT", "DESCRIPTION", "OCCASION", "DETAILS"];
+const NEXT_BIRTHDAY_KEY = /^(NEXT|UPCOMING)(BIRTHDAY|BDAY)S?$/;
 
 const MAX_HEADER_NAME_LENGTH = 100;
 const DATA_CELL_PATTERN = /^\d{1,2}$|^\d+[./-]\d+[./-]\d+$/;
@@ -48,20 +48,6 @@ function matchListedKeys(keys: string[]): IndexesByField {
   return indexesByField;
 }
 
-function matchQualifiedKeys(keys: string[], indexesByField: IndexesByField): void {
-  const hasTitle = hasAnyField(indexesByField, [...NAME_FIELDS, "title"]);
-  const hasDate = hasAnyField(indexesByField, ["birthday", "date", "day"]);
-  const usedIndexes = new Set([...indexesByField.values()].flat());
-  for (const [field, pattern] of QUALIFIED_KEY_PATTERNS) {
-    if (field === "birthday" ? hasDate : hasTitle) continue;
-    if (field === "name" && indexesByField.has("firstName")) continue;
-    const index = keys.findIndex((key, index) => !usedIndexes.has(index) && pattern.test(key));
-    if (index < 0) continue;
-    indexesByField.set(field, [index]);
-    usedIndexes.add(index);
-  }
-}
-
 function moveField(indexesByField: IndexesByField, source: CsvField, target: CsvField): void {
   const indexes = indexesByField.get(source);
   if (indexes && !indexesByField.has(target)) indexesByField.set(target, indexes);
@@ -72,6 +58,10 @@ function moveField(indexesByField: IndexesByField, source: CsvField, target: Csv
 function resolveAmbiguousFields(indexesByField: IndexesByField, keys: string[]): void {
   // Beside a first or last name, "Title" is an honorific.
   if (hasAnyField(indexesByField, ["firstName", "lastName"])) indexesByField.delete("title");
+  // A last name alone does not identify a person.
+  if (indexesByField.has("lastName") && !hasAnyField(indexesByField, ["name", "firstName"])) {
+    moveField(indexesByField, "nickname", "name");
+  }
   // Without a name, "Event" or "Description" says what the date is.
   const titleIndex = FALLBACK_TITLE_KEYS.map((key) => keys.indexOf(key)).find(
     (index) => index >= 0,
@@ -87,23 +77,30 @@ function resolveAmbiguousFields(indexesByField: IndexesByField, keys: string[]):
   if (indexesByField.has("birthday")) indexesByField.delete("date");
   // "Tag" is German for "day".
   if (keys.includes("MONAT") && keys.includes("TAG")) moveField(indexesByField, "tags", "day");
+  // "Aniversario" is a birthday in Portuguese, and an anniversary beside the Spanish "Cumpleaños".
+  if (keys.includes("CUMPLEANOS") && keys.includes("ANIVERSARIO")) {
+    indexesByField.set("anniversary", [keys.indexOf("ANIVERSARIO")]);
+  }
 }
 
-function findEventColumns(keys: string[]): CsvColumns["eventColumns"] {
+/** Takes "Next birthday" as the birthday when there is no other date. Returns whether it did. */
+function matchNextBirthday(indexesByField: IndexesByField, keys: string[]): boolean {
+  if (hasAnyField(indexesByField, ["birthday", "date"]) || hasDayAndMonth(indexesByField)) {
+    return false;
+  }
+  const index = keys.findIndex((key) => NEXT_BIRTHDAY_KEY.test(key));
+  if (index >= 0) indexesByField.set("birthday", [index]);
+  return index >= 0;
+}
+
+/** The first group of `valueKeyPattern` is the prefix that the two keys of a pair share. */
+function findLabelledColumns(keys: string[], valueKeyPattern: RegExp): LabelledColumn[] {
   return keys.flatMap((key, valueIndex) => {
-    const prefix = /^(EVENT\d+)VALUE$/.exec(key)?.[1];
+    const prefix = valueKeyPattern.exec(key)?.[1];
     if (!prefix) return [];
     const labelIndex = Math.max(keys.indexOf(`${prefix}LABEL`), keys.indexOf(`${prefix}TYPE`));
     return { labelIndex, valueIndex };
   });
-}
-
-function getDialect(indexesByField: IndexesByField, keys: string[]): CsvColumns["dialect"] {
-  const isAddressBook =
-    indexesByField.has("firstName") && keys.some((key) => ADDRESS_BOOK_KEY_PATTERN.test(key));
-  if (isAddressBook || keys.some((key) => GOOGLE_KEY_PATTERN.test(key))) return "contacts";
-  const hasOwnColumns = hasDayAndMonth(indexesByField) && keys.includes("TITLE");
-  return hasOwnColumns && !hasAnyField(indexesByField, NAME_FIELDS) ? "candleday" : "sheet";
 }
 
 function getDeclaredDateOrder(dateHeaderNames: string[]): DateOrder | null {
@@ -121,9 +118,11 @@ export function mapColumns(cells: readonly string[]): CsvColumns | null {
 
   const keys = headerNames.map(getHeaderKey);
   const indexesByField = matchListedKeys(keys);
-  matchQualifiedKeys(keys, indexesByField);
+  matchQualifiedDates(indexesByField, keys);
+  matchQualifiedNames(indexesByField, keys);
   resolveAmbiguousFields(indexesByField, keys);
-  const eventColumns = findEventColumns(keys);
+  const isNextOccurrence = matchNextBirthday(indexesByField, keys);
+  const eventColumns = findLabelledColumns(keys, /^(EVENT\d+)VALUE$/);
 
   const hasDate =
     hasAnyField(indexesByField, DATE_FIELDS) ||
@@ -133,10 +132,21 @@ export function mapColumns(cells: readonly string[]): CsvColumns | null {
 
   const dateIndexes = DATE_FIELDS.flatMap((field) => indexesByField.get(field) ?? []);
   return {
-    dialect: getDialect(indexesByField, keys),
+    dialect: detectDialect(indexesByField, keys),
     headerNames,
     indexesByField,
     eventColumns,
+    phoneColumns: findLabelledColumns(keys, /^(PHONE\d+)VALUE$/),
+    isNextOccurrence,
     declaredDateOrder: getDeclaredDateOrder(dateIndexes.map((index) => headerNames[index] ?? "")),
   };
+}
+
+/** Maps a header such as ",Birthday", whose empty first cell is above the names. */
+export function mapColumnsWithUnnamedTitle(cells: readonly string[]): CsvColumns | null {
+  const [firstCell, ...otherCells] = cells;
+  const columns = firstCell?.trim() === "" ? mapColumns(["Name", ...otherCells]) : null;
+  // With another column before the date, the first one can hold row numbers instead.
+  const isDateSecond = DATE_FIELDS.some((field) => columns?.indexesByField.get(field)?.[0] === 1);
+  return isDateSecond ? columns : null;
 }

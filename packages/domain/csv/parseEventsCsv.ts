@@ -10,13 +10,14 @@ import type {
   RowIssue,
 } from "./csvImport";
 import { dependsOnOrder, detectDateOrders, listValidOrders } from "./dateOrder";
-import { listRowDates, type RowDate } from "./listRowDates";
+import { refineDialect } from "./detectDialect";
+import { detectKindColumn } from "./detectKindColumn";
+import { listIgnoredColumnNames } from "./listIgnoredColumnNames";
+import { type DatedRow, listRowDates } from "./listRowDates";
 import { type CsvColumns, mapColumns } from "./mapColumns";
 import type { UnorderedDate } from "./parseDateCell";
 import { type CsvRow, type CsvTable, readCsvTable } from "./readCsvTable";
 import { readRowTitle } from "./readRowTitle";
-
-type DatedRow = CsvRow & { dates: RowDate[] };
 
 type RowsResult = Pick<ParsedCsv, "drafts" | "errors" | "warnings" | "undatedContactCount">;
 
@@ -45,20 +46,6 @@ function hasExtraCells({ cells }: CsvRow, columns: CsvColumns): boolean {
 function isSecondHeader({ cells, dates }: DatedRow): boolean {
   const hasInvalidDate = dates.some(({ value }) => value.type === "invalid");
   return hasInvalidDate && mapColumns(cells) !== null;
-}
-
-function listIgnoredColumnNames({ columns, rows }: CsvTable): string[] {
-  if (columns.dialect === "contacts") return [];
-  const mappedIndexes = new Set([...columns.indexesByField.values()].flat());
-  const filledIndexes = new Set<number>();
-  for (const { cells } of rows) {
-    cells.forEach((cell, index) => {
-      if (!mappedIndexes.has(index) && cell.trim() !== "") filledIndexes.add(index);
-    });
-  }
-  return columns.headerNames.flatMap((name, index) =>
-    filledIndexes.has(index) ? name || `#${index + 1}` : [],
-  );
 }
 
 /** Sorting a sheet can move its header below some of its rows. */
@@ -99,7 +86,7 @@ function readRows(rows: DatedRow[], columns: CsvColumns, readRow: RowReader): Ro
 }
 
 function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult {
-  const { columns } = table;
+  const columns = detectKindColumn(refineDialect(table.columns, table.rows), table.rows);
   const currentYear = options.today.year;
   const rows = table.rows.map((row) => ({
     ...row,
@@ -134,7 +121,7 @@ function parseTable(table: CsvTable, options: CsvImportOptions): CsvImportResult
     status: "parsed",
     ...result,
     errors: [...listErrorsAboveHeader(table, currentYear), ...result.errors],
-    ignoredColumnNames: listIgnoredColumnNames(table),
+    ignoredColumnNames: listIgnoredColumnNames(columns, rows, currentYear),
   };
 }
 

@@ -9,6 +9,7 @@ const KIND_PATTERNS: [EventKind, RegExp][] = [
   ],
   ["other", /^(OTHER|CUSTOM)$/],
 ];
+const KIND_QUALIFIER = /^(.{1,80}(['’]s|s['’]) |my |our )?(\d+(st|nd|rd|th) )?/i;
 
 /** Returns null when `text` names none of the app's kinds. */
 export function parseKind(text: string): EventKind | null {
@@ -16,4 +17,9 @@ export function parseKind(text: string): EventKind | null {
   if (exactKind) return exactKind;
   const key = getHeaderKey(text);
   return KIND_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
+}
+
+/** Also accepts an owner or an ordinal before the kind: "Mum's birthday", "25th anniversary". */
+export function parseQualifiedKind(text: string): EventKind | null {
+  return parseKind(text) ?? parseKind(text.replace(KIND_QUALIFIER, ""));
 }

@@ -1,12 +1,12 @@
-import { type EventKind, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../event/event";
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../event/event";
 import { MAX_TAG_NAME_LENGTH, TAG_SEPARATOR } from "../tag/tag";
 import { isWithinLength, truncateText } from "../text/text";
 import type { CellIssue, CsvErrorCode, CsvImportOptions, CsvWarningCode } from "./csvImport";
-import { GOOGLE_VALUE_SEPARATOR, getCell, isBlankValue } from "./getCell";
+import { GOOGLE_SYSTEM_GROUP, GOOGLE_VALUE_SEPARATOR, getCell } from "./getCell";
 import type { CsvColumns } from "./mapColumns";
-import { parseKind } from "./parseKind";
 import { parseOffsets, parseTime } from "./parseNumberCells";
 import { parsePhoneCell } from "./parsePhoneCell";
+import { readPhoneText } from "./readPhoneText";
 import { readRowTitle } from "./readRowTitle";
 
 /** One row, and the issues that the functions below append while they read it. */
@@ -28,8 +28,12 @@ export type RowFields = {
   customNotificationText: string;
 };
 
-const CONTACT_TAG_SEPARATOR = new RegExp(`${GOOGLE_VALUE_SEPARATOR}|[;${TAG_SEPARATOR}]`);
-const GOOGLE_SYSTEM_GROUP = /^\*\s/;
+/** The app's own tag names can contain commas and semicolons, and an address book's commas. */
+const TAG_SEPARATORS: Record<CsvColumns["dialect"], string | RegExp> = {
+  candleday: TAG_SEPARATOR,
+  contacts: new RegExp(`${GOOGLE_VALUE_SEPARATOR}|[;${TAG_SEPARATOR}]`),
+  sheet: new RegExp(`[,;${TAG_SEPARATOR}]`),
+};
 
 /** Leaves the app's own format unchanged, so that validation reports the length as an error. */
 function shortenText(
@@ -46,7 +50,7 @@ function shortenText(
 function readTagNames(row: RowContext): string[] {
   const isContact = row.columns.dialect === "contacts";
   const names = getCell(row.cells, row.columns, "tags")
-    .split(isContact ? CONTACT_TAG_SEPARATOR : TAG_SEPARATOR)
+    .split(TAG_SEPARATORS[row.columns.dialect])
     .map((name) => name.trim())
     .filter((name) => name !== "" && !(isContact && GOOGLE_SYSTEM_GROUP.test(name)))
     .map((name) => shortenText(row, name, MAX_TAG_NAME_LENGTH, "tagNameShortened"));
@@ -56,9 +60,8 @@ function readTagNames(row: RowContext): string[] {
 }
 
 function readPhone(row: RowContext): string | null {
-  const [firstValue = ""] = getCell(row.cells, row.columns, "phone").split(GOOGLE_VALUE_SEPARATOR);
-  const text = firstValue.trim();
-  if (isBlankValue(text)) return null;
+  const text = readPhoneText(row.cells, row.columns);
+  if (text === "") return null;
   const phone = parsePhoneCell(text, row.options.regionCode);
   if (phone === null) row.warnings.push({ code: "phoneOmitted", value: text });
   return phone;
@@ -85,19 +88,4 @@ export function readRowFields(row: RowContext): RowFields {
 export function readNote(row: RowContext, dateLabel: string): string {
   const note = [dateLabel, getCell(row.cells, row.columns, "note")].filter(Boolean).join("\n");
   return shortenText(row, note, MAX_NOTE_LENGTH, "noteShortened");
-}
-
-/** Returns the kind of the row's main date. */
-export function readKind(row: RowContext): EventKind {
-  const { cells, columns } = row;
-  const text = getCell(cells, columns, "kind") || getCell(cells, columns, "occasion");
-  const kind = text === "" ? "birthday" : parseKind(text);
-  if (kind) return kind;
-  // "Type" beside "Birthday" describes the person, not the date.
-  if (columns.indexesByField.has("birthday")) return "birthday";
-
-  const isBirdayExport = columns.indexesByField.has("hasYear");
-  if (columns.dialect === "candleday") row.errors.push({ code: "kindInvalid", value: text });
-  else if (!isBirdayExport) row.warnings.push({ code: "kindUnknown", value: text });
-  return "other";
 }

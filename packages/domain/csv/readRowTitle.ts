@@ -2,7 +2,8 @@ import { getCell } from "./getCell";
 import type { CsvField } from "./headerNames";
 import type { CsvColumns } from "./mapColumns";
 
-const NAME_PART_FIELDS: CsvField[] = ["firstName", "middleName", "name", "lastName"];
+const PARTS_WITH_FIRST_NAME: CsvField[] = ["firstName", "middleName", "name", "lastName"];
+const PARTS_WITHOUT_FIRST_NAME: CsvField[] = ["name", "middleName", "lastName"];
 
 function isPartOfName(part: string, name: string): boolean {
   return part !== name && name.split(/[\s,]+/).includes(part);
@@ -15,7 +16,8 @@ function readPersonName(cells: string[], columns: CsvColumns): string {
   const hasLastName = indexesByField.has("lastName");
   // Beside exactly one of those columns, "Name" can be the other part of the name.
   if (name !== "" && hasFirstName === hasLastName) return name;
-  return NAME_PART_FIELDS.map((field) => getCell(cells, columns, field))
+  return (hasFirstName ? PARTS_WITH_FIRST_NAME : PARTS_WITHOUT_FIRST_NAME)
+    .map((field) => getCell(cells, columns, field))
     .filter((part) => part !== "" && !isPartOfName(part, name))
     .join(" ");
 }
@@ -26,6 +28,7 @@ export function readRowTitle(cells: string[], columns: CsvColumns): string {
     readPersonName(cells, columns) ||
     getCell(cells, columns, "title") ||
     getCell(cells, columns, "nickname") ||
+    getCell(cells, columns, "fileAs") ||
     getCell(cells, columns, "organization")
   );
 }
