@@ -20,6 +20,9 @@ describe("the layout of a CSV file", () => {
     ["a repeated header", "Name;Birthday\nVale, Mira;1995-06-10\nName;Birthday\nIda;9 May"],
     ["blank rows and columns", "Name;Birthday\nVale, Mira;1995-06-10;;\n;\n  \nIda;9 May;\n;;\n"],
     ["text formulas", 'Name;Birthday\n="Vale, Mira";="1995-06-10"\nIda;9 May'],
+    ["an empty header above the names", ";Birthday\nVale, Mira;1995-06-10\nIda;9 May"],
+    ["an indented title row", ";Birthdays\n\nName;Birthday\nVale, Mira;1995-06-10\nIda;9 May"],
+    ["a quotation in a title row", '"Our" dates\nName;Birthday\nVale, Mira;1995-06-10\nIda;9 May'],
     ["NUL padding", "Name;Birthday\nVale, Mira\0\0;1995-06-10\0\nIda;9 May"],
   ])("accepts %s", (_, text) => {
     expect(parseCsvText(text)).toMatchObject({
@@ -30,6 +33,19 @@ describe("the layout of a CSV file", () => {
       errors: [],
     });
   });
+
+  test.each(['"Dune" is her favourite', '"Dune" and "Emma"'])(
+    "keeps the quotes of the unquoted cell %s",
+    (note) => {
+      const { drafts } = parseCsvLines([
+        "Name,Birthday,Notes",
+        `Ida,9 May,${note}`,
+        'Tomas,2 January,"Chess,\n""Go"" too"',
+      ]);
+
+      expect(drafts).toMatchObject([{ note }, { note: 'Chess,\n"Go" too' }]);
+    },
+  );
 
   test("numbers rows as a spreadsheet does", () => {
     const { errors } = parseCsvLines([
@@ -84,6 +100,7 @@ describe("an unusable CSV file", () => {
   test.each([
     ["the end of the file", 'Name,Birthday\nIda,9 May\n"Tomas,2 January\nNora,1 July'],
     ["a later quoted cell", 'Name,Birthday\nIda,9 May\n"Tomas,2 January\n"Nora",1 July'],
+    ["a quoted cell of its row", 'Name,Birthday\nIda,9 May\n"Tomas,"2 January"\nNora,1 July'],
   ])("is rejected when a quote stays open until %s", (_, text) => {
     expect(parseCsvText(text)).toEqual({
       status: "rejected",

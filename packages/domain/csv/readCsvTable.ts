@@ -1,7 +1,9 @@
 import Papa from "papaparse";
 
 import { MAX_CSV_ROW_COUNT, type RejectedCsv } from "./csvImport";
-import { type CsvColumns, mapColumns } from "./mapColumns";
+import { joinBirdayNotes } from "./joinBirdayNotes";
+import { type CsvColumns, mapColumns, mapColumnsWithUnnamedTitle } from "./mapColumns";
+import { escapeLiteralQuotes, removeSpacesBeforeQuotedCells } from "./normalizeQuotes";
 
 export type CsvRow = { rowNumber: number; cells: string[] };
 
@@ -15,6 +17,8 @@ export type CsvTable = {
 
 type Header = { delimiter: string; rowNumber: number; columns: CsvColumns };
 
+type ColumnMapper = (cells: string[]) => CsvColumns | null;
+
 const DELIMITERS = [",", ";", "\t"];
 /** Excel reads this line as an instruction and does not count it as a row. */
 const SEPARATOR_LINE = /^"?sep=[,;\t]"?[,;\t]*\n/i;
@@ -27,28 +31,20 @@ const MAX_ROW_NUMBER = 1_048_576;
 // would split the whole text before the row limit applies.
 const PARSE_CONFIG = { newline: "\n", fastMode: false } as const;
 
-/** papaparse recognizes a quoted cell only when the quote directly follows the delimiter. */
-function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string {
-  if (!text.includes(`${delimiter} "`)) return text;
-  // Matching every quoted cell, padded or not, steps over the text inside it. The bound on escaped
-  // quotes keeps the regular expression within its stack.
-  const boundary = `[${delimiter}\\n]`;
-  const quotedCell = new RegExp(
-    `(^|${boundary}) *("[^"]*(?:""[^"]*){0,9999}")(?= *${boundary})`,
-    "g",
-  );
-  return text.replace(quotedCell, "$1$2");
-}
-
-function findHeaderWithDelimiter(text: string, delimiter: string): Header | null {
-  const { data } = Papa.parse<string[]>(removeSpacesBeforeQuotedCells(text, delimiter), {
+function findHeaderWithDelimiter(
+  text: string,
+  delimiter: string,
+  mapCells: ColumnMapper,
+): Header | null {
+  const unpaddedText = removeSpacesBeforeQuotedCells(text, delimiter);
+  const { data } = Papa.parse<string[]>(escapeLiteralQuotes(unpaddedText, delimiter), {
     ...PARSE_CONFIG,
     delimiter,
     preview: HEADER_SEARCH_ROW_COUNT,
   });
   let header: Header | null = null;
   for (const [index, cells] of data.entries()) {
-    const columns = cells.length > 1 ? mapColumns(cells) : null;
+    const columns = cells.length > 1 ? mapCells(cells) : null;
     // A row of group names can match too, so a more detailed row directly below it wins.
     if (columns && columns.indexesByField.size > (header?.columns.indexesByField.size ?? 0)) {
       header = { delimiter, rowNumber: index + 1, columns };
@@ -59,14 +55,14 @@ function findHeaderWithDelimiter(text: string, delimiter: string): Header | null
   return header;
 }
 
-function findHeader(text: string): Header | undefined {
+function findHeader(text: string, mapCells: ColumnMapper): Header | undefined {
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
-  return DELIMITERS.flatMap((delimiter) => findHeaderWithDelimiter(start, delimiter) ?? []).sort(
-    (left, right) => left.rowNumber - right.rowNumber,
-  )[0];
+  return DELIMITERS.flatMap(
+    (delimiter) => findHeaderWithDelimiter(start, delimiter, mapCells) ?? [],
+  ).sort((left, right) => left.rowNumber - right.rowNumber)[0];
 }
 
-function readRows(text: string, header: Header): CsvTable | RejectedCsv {
+function parseRows(text: string, header: Header): CsvTable | RejectedCsv {
   const { delimiter, columns } = header;
   const table: CsvTable = { status: "read", columns, rowsAboveHeader: [], rows: [] };
   let rejection: RejectedCsv | null = null;
@@ -79,7 +75,7 @@ function readRows(text: string, header: Header): CsvTable | RejectedCsv {
     (rowNumber < header.rowNumber ? table.rowsAboveHeader : table.rows).push({ rowNumber, cells });
   }
 
-  Papa.parse<string[]>(removeSpacesBeforeQuotedCells(text, delimiter), {
+  Papa.parse<string[]>(text, {
     ...PARSE_CONFIG,
     delimiter,
     step: ({ data, errors }, parser) => {
@@ -96,10 +92,22 @@ function readRows(text: string, header: Header): CsvTable | RejectedCsv {
   return rejection ?? table;
 }
 
+function readRows(text: string, header: Header): CsvTable | RejectedCsv {
+  const { delimiter, columns } = header;
+  const unpaddedText = removeSpacesBeforeQuotedCells(text, delimiter);
+  let table = parseRows(unpaddedText, header);
+  // Only a file with a quote error pays for the escaping.
+  if (table.status === "rejected" && table.reason === "unclosedQuote") {
+    table = parseRows(escapeLiteralQuotes(unpaddedText, delimiter), header);
+  }
+  if (table.status === "rejected") return table;
+  return { ...table, rows: joinBirdayNotes(table.rows, columns, delimiter) };
+}
+
 export function readCsvTable(fileText: string): CsvTable | RejectedCsv {
   if (!/[^\s,;]/.test(fileText)) return { status: "rejected", reason: "empty" };
   const text = `${fileText.replace(/\r\n?/g, "\n").replace(SEPARATOR_LINE, "").trimEnd()}\n`;
-  const header = findHeader(text);
+  const header = findHeader(text, mapColumns) ?? findHeader(text, mapColumnsWithUnnamedTitle);
   if (header) return readRows(text.replaceAll("\0", ""), header);
   // UTF-16 without a byte order mark and some binary files are valid UTF-8 that is full of NUL.
   return { status: "rejected", reason: text.includes("\0") ? "notUtf8" : "missingHeader" };
