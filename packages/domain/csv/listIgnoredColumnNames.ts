@@ -57,10 +57,17 @@ export function listIgnoredColumnNames(
       indexes.map((index) => [index, field] as const),
     ),
   );
+  // One pass over the cells, since a header can be far wider than its rows.
+  const filledIndexes = new Set<number>();
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (!fieldsByIndex.has(index) && cell.trim() !== "") filledIndexes.add(index);
+    });
+  }
 
   function isColumnIgnored(index: number): boolean {
     const field = fieldsByIndex.get(index);
-    if (!field) return rows.some(({ cells }) => getCellAt(cells, index) !== "");
+    if (!field) return filledIndexes.has(index);
     if (columns.dialect === "candleday") return false;
     return rows.some((row) => {
       const text = getCellAt(row.cells, index);
