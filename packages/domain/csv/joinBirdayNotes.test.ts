@@ -31,3 +31,9 @@ describe("an unquoted note of Birday", () => {
     });
   });
 });
+
+test("Birday's null in a surname or note is empty", () => {
+  const result = parseCsvLines([BIRDAY_HEADER, "BIRTHDAY,Ida,null,true,1962-05-09,null"]);
+
+  expect(result).toMatchObject({ drafts: [{ title: "Ida", note: "" }] });
+});

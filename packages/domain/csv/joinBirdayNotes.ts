@@ -40,7 +40,11 @@ export function joinBirdayNotes(rows: CsvRow[], columns: CsvColumns, delimiter: 
       previousCells[noteIndex] += `\n${joinCells(cells, delimiter)}`;
     } else if (hasYearFlag(cells, columns)) {
       const note = joinCells(cells.slice(noteIndex), delimiter);
-      joinedRows.push({ rowNumber, cells: [...cells.slice(0, noteIndex), note] });
+      // Kotlin formats a missing surname or note as "null".
+      const values = [...cells.slice(0, noteIndex), note].map((cell) =>
+        cell === "null" ? "" : cell,
+      );
+      joinedRows.push({ rowNumber, cells: values });
     } else {
       joinedRows.push({ rowNumber, cells: [...cells] });
     }
