@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { CSV_OPTIONS } from "../../../test/parseCsvText";
+import { CSV_OPTIONS, parseCsvLines } from "../../../test/parseCsvText";
 import { createMutationArbitrary } from "../../../test/userDataArbitrary";
 import { createEventFieldsSchema } from "../event/eventSchema";
 import { parseEventsCsv } from "./parseEventsCsv";
@@ -116,4 +116,18 @@ describe("parseEventsCsv", () => {
       );
     },
   );
+});
+
+describe("a year after an unquoted comma", () => {
+  test("is a row error when it lands in another column", () => {
+    const result = parseCsvLines(["Name,Birthday,Notes", "Ben,March 14, 1990"]);
+
+    expect(result).toMatchObject({ drafts: [], errors: [{ rowNumber: 2, code: "tooManyCells" }] });
+  });
+
+  test("is read when it lands in the year column", () => {
+    const result = parseCsvLines(["Name,Birthday,Year", "Ben,March 14, 1990"]);
+
+    expect(result).toMatchObject({ drafts: [{ day: 14, month: 3, year: 1990 }], errors: [] });
+  });
 });

@@ -37,9 +37,19 @@ function createRowIssue<Code>(
   return { rowNumber, code, value: shortenQuotedText(value), rowLabel: shortenQuotedText(label) };
 }
 
+/** "March 14, 1990" without quotes leaves " 1990" in the next column, which may be the last. */
+function hasSplitDate(cells: string[], { indexesByField }: CsvColumns): boolean {
+  const index = (indexesByField.get("birthday") ?? indexesByField.get("date"))?.[0];
+  if (index === undefined || indexesByField.get("year")?.includes(index + 1)) return false;
+  return /^ (19|20)\d\d$/.test(cells[index + 1] ?? "") && !/\d{4}/.test(cells[index] ?? "");
+}
+
 /** An unquoted delimiter inside a value moves every later cell to the wrong column. */
 function hasExtraCells({ cells }: CsvRow, columns: CsvColumns): boolean {
-  return cells.slice(columns.headerNames.length).some((cell) => cell.trim() !== "");
+  return (
+    hasSplitDate(cells, columns) ||
+    cells.slice(columns.headerNames.length).some((cell) => cell.trim() !== "")
+  );
 }
 
 /** The rows below another header would be read with the first table's columns. */
