@@ -13,6 +13,8 @@ describe("parsePhoneCell", () => {
     ["79001234567", "GB", "+79001234567"],
     ["79001234567.0", null, "+79001234567"],
     ["9001234567", "RU", "+79001234567"],
+    ["390236618300", "GB", "+390236618300"],
+    ["2290195123456", "NZ", "+2290195123456"],
   ])("reads %s in region %s as %s", (text, regionCode, expected) => {
     expect(parsePhoneCell(text, regionCode)).toBe(expected);
   });

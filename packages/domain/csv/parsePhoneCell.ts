@@ -1,39 +1,29 @@
-import { isValidPhoneNumber, PhoneNumber } from "libphonenumber-js";
-
-import { parsePhone } from "../phone/phone";
+import { isInAssignedRange, parsePhone, parsePhoneNumber } from "../phone/phone";
 
 /** What a spreadsheet leaves of a number that it took for an integer. */
 const BARE_DIGITS = /^([1-9]\d*)(?:[.,]0)?$/;
 /** "7.9E+10" has lost its last digits. */
 const EXPONENT = /\de[+-]?\d/i;
 
-/** Takes half the time of a full parse, which dominates the reading of a large file. */
-function isE164(text: string): boolean {
-  if (!/^\+\d+$/.test(text)) return false;
-  try {
-    const phoneNumber = new PhoneNumber(text);
-    // A leading zero can be a trunk prefix, which only the full parse removes.
-    return !phoneNumber.nationalNumber.startsWith("0") && phoneNumber.isPossible();
-  } catch {
-    // The constructor throws on an unknown calling code.
-    return false;
-  }
+/** A spreadsheet drops both a leading "+" and a leading "0", so `digits` has two readings. */
+function parseBareDigits(digits: string, regionCode: string | null): string | null {
+  const internationalText = `+${digits}`;
+  const national = parsePhoneNumber(digits, regionCode);
+  if (national?.number === internationalText) return internationalText;
+
+  const international = parsePhoneNumber(internationalText, null);
+  // The parser drops a trunk prefix after the calling code. Bare digits with one are national.
+  if (international?.number !== internationalText) return national?.number ?? null;
+  if (national === null) return internationalText;
+
+  const isNationalAssigned = isInAssignedRange(national);
+  if (isNationalAssigned === isInAssignedRange(international)) return null;
+  return isNationalAssigned ? national.number : internationalText;
 }
 
 /** Returns the E.164 form of a cell, or null when it is invalid or can mean two numbers. */
 export function parsePhoneCell(text: string, regionCode: string | null): string | null {
-  const compactText = text.replace(/[ ()-]/g, "");
-  if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];
-  if (!digits) return parsePhone(text, regionCode);
-
-  // A spreadsheet drops both a leading "+" and a leading "0".
-  const national = parsePhone(digits, regionCode);
-  if (national === `+${digits}`) return national;
-  const international = isE164(`+${digits}`) ? `+${digits}` : null;
-  if (!national || !international) return national ?? international;
-  const isNationalValid = isValidPhoneNumber(national);
-  if (isNationalValid === isValidPhoneNumber(international)) return null;
-  return isNationalValid ? national : international;
+  return digits ? parseBareDigits(digits, regionCode) : parsePhone(text, regionCode);
 }

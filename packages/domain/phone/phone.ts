@@ -1,13 +1,43 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
+import { isSupportedCountry, isValidPhoneNumber } from "libphonenumber-js";
+import {
+  type MetadataJson,
+  type PhoneNumber,
+  parsePhoneNumberFromString,
+} from "libphonenumber-js/core";
+import metadata from "libphonenumber-js/min/metadata";
 
-/** Returns the E.164 form of `text`, or null. A national number requires `regionCode`. */
-export function parsePhone(text: string, regionCode: string | null): string | null {
+/**
+ * Lists only the main country of each calling code. All countries that share a code give the same
+ * E.164 form, and finding the exact one would take most of the time of a large import.
+ */
+const MAIN_COUNTRY_METADATA: MetadataJson = {
+  ...metadata,
+  country_calling_codes: Object.fromEntries(
+    Object.entries(metadata.country_calling_codes).map(([callingCode, countries]) => [
+      callingCode,
+      countries.slice(0, 1),
+    ]),
+  ),
+};
+
+/** Returns null unless the number has a possible length. A national one requires `regionCode`. */
+export function parsePhoneNumber(text: string, regionCode: string | null): PhoneNumber | null {
   const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
-  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry });
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry }, MAIN_COUNTRY_METADATA);
+  return phoneNumber?.isPossible() ? phoneNumber : null;
+}
+
+/** Returns the E.164 form of `text`, or null. */
+export function parsePhone(text: string, regionCode: string | null): string | null {
+  return parsePhoneNumber(text, regionCode)?.number ?? null;
+}
+
+/** True when the main country of the calling code, or else another one, uses the number's range. */
+export function isInAssignedRange(phoneNumber: PhoneNumber): boolean {
+  return phoneNumber.isValid() || isValidPhoneNumber(phoneNumber.number);
 }
 
 /** Adds the international grouping to an E.164 number. */
 export function formatPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return parsePhoneNumberFromString(phone, metadata)?.formatInternational() ?? phone;
 }

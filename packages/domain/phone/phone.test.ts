@@ -1,0 +1,59 @@
+import fc from "fast-check";
+import { getCountries, getExampleNumber, parsePhoneNumberFromString } from "libphonenumber-js";
+import examples from "libphonenumber-js/mobile/examples";
+import { describe, expect, test } from "vitest";
+
+import { isInAssignedRange, parsePhone, parsePhoneNumber } from "./phone";
+
+/** A valid number of any country: its example with other last digits, parsed with all metadata. */
+const validNumberArbitrary = fc
+  .tuple(fc.constantFrom(...getCountries()), fc.stringMatching(/^\d{1,7}$/))
+  .map(([country, digits]) => {
+    const example = getExampleNumber(country, examples).number;
+    return parsePhoneNumberFromString(example.slice(0, -digits.length) + digits);
+  })
+  .filter((phoneNumber) => phoneNumber?.isValid() === true);
+
+const PROPERTY_OPTIONS = { numRuns: 1000 };
+
+describe("parsePhone", () => {
+  test("reads the international format of any country without a region", () => {
+    fc.assert(
+      fc.property(validNumberArbitrary, (expected) => {
+        expect(parsePhone(expected.formatInternational(), null)).toBe(expected.number);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test("reads the national format of any country as the unreduced metadata does", () => {
+    fc.assert(
+      fc.property(validNumberArbitrary, (phoneNumber) => {
+        const text = phoneNumber.formatNational();
+        const expected = parsePhoneNumberFromString(text, phoneNumber.country);
+        fc.pre(expected?.isValid() === true);
+        expect(parsePhone(text, phoneNumber.country)).toBe(expected.number);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test.each(["US", "CA"])("rejects a number without its area code in region %s", (regionCode) => {
+    expect(parsePhone("555-1234", regionCode)).toBeNull();
+  });
+
+  test("rejects a national number without a region", () => {
+    expect(parsePhone("07400 123456", null)).toBeNull();
+  });
+});
+
+describe("isInAssignedRange", () => {
+  test.each([
+    ["+12125551234", true],
+    ["+14165551234", true],
+    ["+18762101234", true],
+    ["+15115551234", false],
+  ])("%s is %s", (phone, expected) => {
+    expect(isInAssignedRange(parsePhoneNumber(phone, null))).toBe(expected);
+  });
+});
