@@ -165,3 +165,20 @@ describe("reminder banner", () => {
     expect(screen.queryByText("Some reminders couldn’t be set.")).toBeNull();
   });
 });
+
+describe("confetti", () => {
+  const EVENTS_WITH_TODAY = [...EVENTS, { title: "Anna", day: 14, month: 3 }];
+  const queryConfetti = () => screen.queryByTestId("confetti", { includeHiddenElements: true });
+
+  test("today's card has a burst", async () => {
+    await renderApp({ events: EVENTS_WITH_TODAY });
+    expect(queryConfetti()).not.toBeNull();
+  });
+
+  test("the burst is not repeated when the card returns after a search", async () => {
+    await renderApp({ events: EVENTS_WITH_TODAY });
+    await typeText(SEARCH_LABEL, "mum");
+    await typeText(SEARCH_LABEL, "");
+    expect(queryConfetti()).toBeNull();
+  });
+});

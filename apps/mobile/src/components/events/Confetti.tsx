@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import Animated, {
   Easing,
@@ -43,22 +43,36 @@ function Particle({ index, progress }: ParticleProps): ReactElement {
   );
 }
 
-/** One burst from the centre of its parent. */
-export function Confetti(): ReactElement | null {
-  const isMotionReduced = useReducedMotion();
+function Burst(): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
       withDelay(300, withTiming(1, { duration: 1100, easing: Easing.out(Easing.quad) })),
     );
   }, [progress]);
-  if (isMotionReduced) return null;
   const indexes = Array.from({ length: PARTICLE_COUNT }, (_, index) => index);
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View
+      aria-hidden
+      testID="confetti"
+      className="pointer-events-none absolute inset-0 items-center justify-center"
+    >
       {indexes.map((index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}
     </View>
   );
+}
+
+/** Outlives the card, which unmounts whenever a search or scrolling hides it. */
+const playedBurstIds = new Set<string>();
+
+/** One burst from the centre of its parent for each `burstId`, which must also be the key. */
+export function Confetti({ burstId }: { burstId: string }): ReactElement | null {
+  const isMotionReduced = useReducedMotion();
+  const [hasPlayed] = useState(() => playedBurstIds.has(burstId));
+  useEffect(() => {
+    playedBurstIds.add(burstId);
+  }, [burstId]);
+  return isMotionReduced || hasPlayed ? null : <Burst />;
 }

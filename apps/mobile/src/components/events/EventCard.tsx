@@ -80,6 +80,8 @@ export function EventCard(props: EventCardProps): ReactElement {
   const canGreet = isToday && isChecked === undefined;
   const hasIconButton = canGreet && isCompact && !isStacked;
   const greetingLabel = t("events:greetEvent", { title: event.title });
+  const burstId = `${event.id}/${occurrence.date.year}`;
+  const confetti = hasConfetti && <Confetti key={burstId} burstId={burstId} />;
 
   return (
     <View className={`overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"}`}>
@@ -99,14 +101,14 @@ export function EventCard(props: EventCardProps): ReactElement {
           {!isToday && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
           {canGreet && !isCompact && !isStacked && (
             <View className="size-11 items-center justify-center">
-              {hasConfetti && <Confetti />}
+              {confetti}
               <Icon icon={PartyPopper} color="onToday" size={28} />
             </View>
           )}
         </Touchable>
         {hasIconButton && (
           <View className="mr-4">
-            {hasConfetti && <Confetti />}
+            {confetti}
             <IconButton
               label={greetingLabel}
               icon={Send}
