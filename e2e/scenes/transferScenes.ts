@@ -222,6 +222,11 @@ const CLOUD_SCENES: Scene[] = [
 
 export const TRANSFER_SCENES: Scene[] = [
   { name: "import-sources", navigate: (page) => clickControl(page, "Import") },
+  {
+    name: "restore-sources",
+    isFirstLaunch: true,
+    navigate: (page) => clickControl(page, "Restore from a backup"),
+  },
   ...CONTACTS_SCENES,
   ...FILE_SCENES,
   ...CLOUD_SCENES,

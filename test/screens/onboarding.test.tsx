@@ -47,3 +47,10 @@ test("a restored database without the first-launch flag opens on the list", asyn
   await launchApp(services);
   expect(screen.getByText("Mum")).toBeOnTheScreen();
 });
+
+test("Restore from a backup offers only the sources of a backup", async () => {
+  await launchFreshInstall();
+  await pressControl("Restore from a backup");
+  const labels = screen.getAllByText(/^From /).map(({ props }) => props.children);
+  expect(labels).toEqual(["From iCloud", "From a backup file"]);
+});

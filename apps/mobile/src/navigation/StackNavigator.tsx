@@ -11,6 +11,7 @@ import { EventEditorScreen } from "../components/eventEditor/EventEditorScreen";
 import { GreetingComposerScreen } from "../components/greeting/GreetingComposerScreen";
 import { ImportPreviewScreen } from "../components/import/ImportPreviewScreen";
 import { ImportSourcesScreen } from "../components/import/ImportSourcesScreen";
+import { RestoreSourcesScreen } from "../components/import/RestoreSourcesScreen";
 import { OnboardingScreen } from "../components/onboarding/OnboardingScreen";
 import { ReminderDefaultsScreen } from "../components/settings/ReminderDefaultsScreen";
 import { SoundPickerScreen } from "../components/settings/SoundPickerScreen";
@@ -64,6 +65,7 @@ export function StackNavigator({ initialRouteName }: StackNavigatorProps): React
       <Stack.Screen name="About" component={AboutScreen} options={{ title: t("about:title") }} />
 
       <Stack.Screen name="ImportSources" component={ImportSourcesScreen} />
+      <Stack.Screen name="RestoreSources" component={RestoreSourcesScreen} />
       <Stack.Screen name="ContactsImport" component={ContactsImportScreen} />
       <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
       <Stack.Screen name="Restore" component={RestoreScreen} />

@@ -25,6 +25,7 @@ export type StackParamList = {
   About: undefined;
 
   ImportSources: undefined;
+  RestoreSources: undefined;
   ContactsImport: undefined;
   ImportPreview: undefined;
   Restore: undefined;

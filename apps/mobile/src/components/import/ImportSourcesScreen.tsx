@@ -1,13 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import BookUser from "lucide-react-native/icons/book-user";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import type { ReactElement } from "react";
 
 import { t } from "@candleday/i18n";
 
-import { useAppContext } from "../../runtime/useAppContext";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
 import { IconTile } from "../common/IconTile";
@@ -16,10 +13,10 @@ import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
 import { TransferHeading } from "../transfer/TransferHeading";
 import { useFilePicker } from "../transfer/useFilePicker";
+import { RestoreSourcesCard } from "./RestoreSourcesCard";
 
 export function ImportSourcesScreen(): ReactElement {
   const navigation = useNavigation();
-  const { backup } = useAppContext().services;
   const pickFile = useFilePicker();
   const iconSize = useTheme().isStacked ? "small" : "medium";
   return (
@@ -42,22 +39,7 @@ export function ImportSourcesScreen(): ReactElement {
         </Card>
       </Section>
       <Section title={t("backup:sources.restoreSection")}>
-        <Card>
-          {backup && (
-            <ListRow
-              leading={<IconTile icon={CloudDownload} size={iconSize} />}
-              label={t("backup:sources.cloud")}
-              description={t("backup:sources.cloudDescription")}
-              onPress={() => navigation.navigate("Restore")}
-            />
-          )}
-          <ListRow
-            leading={<IconTile icon={ArchiveRestore} size={iconSize} />}
-            label={t("backup:sources.backupFile")}
-            description={t("backup:sources.backupFileDescription")}
-            onPress={pickFile}
-          />
-        </Card>
+        <RestoreSourcesCard onPickFile={pickFile} />
       </Section>
     </ScrollScreen>
   );

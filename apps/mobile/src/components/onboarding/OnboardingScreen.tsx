@@ -70,7 +70,7 @@ export function OnboardingScreen(): ReactElement {
         <Button
           label={t("onboarding:restore")}
           variant="text"
-          onPress={() => finishOnboarding("ImportSources")}
+          onPress={() => finishOnboarding("RestoreSources")}
         />
       </BottomBar>
     </HeaderlessScreen>

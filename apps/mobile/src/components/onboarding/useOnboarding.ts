@@ -5,7 +5,7 @@ import { writeOnboardingCompleted } from "../../repositories/preferenceRepositor
 import { useAppContext } from "../../runtime/useAppContext";
 import { requestNotificationPermission } from "../../stores/permissionActions";
 
-type FinishOnboarding = (nextScreen?: "ContactsImport" | "ImportSources") => Promise<void>;
+type FinishOnboarding = (nextScreen?: "ContactsImport" | "RestoreSources") => Promise<void>;
 
 /** Returns a function that asks for permission, then opens the list with `nextScreen` above it. */
 export function useOnboarding(): FinishOnboarding {
