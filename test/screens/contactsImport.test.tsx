@@ -123,13 +123,25 @@ test.each([
   [
     "an invalid phone number",
     { phone: "123" },
-    /^1 added, 0 skipped\s+1 phone number wasn’t valid/,
+    /^1 added, 0 skipped\s+1 phone number wasn’t valid and was left out: Ida Marsh$/,
   ],
   ["a long name", { name: "x".repeat(90) }, /^1 added, 0 skipped\s+1 long name was shortened/],
 ])("a contact with %s is imported with a warning", async (_name, fields, expectedText) => {
   await openContacts({ contacts: [{ ...IDA, ...fields }] });
   await pressAndWait("Import 1 birthday");
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the warning about invalid phone numbers names the first three contacts", async () => {
+  const contacts = ["Ann", "Ben", "Cat", "Dan"].map((name) => ({
+    ...IDA,
+    id: name,
+    name,
+    phone: "123",
+  }));
+  await openContacts({ contacts });
+  await pressAndWait("Import 4 birthdays");
+  expect(screen.getByText(/were left out: Ann, Ben, Cat, …$/)).toBeOnTheScreen();
 });
 
 test.each(["Jo’el van der Lune", "R2 Bex"])("the name %s is stored unchanged", async (name) => {

@@ -152,7 +152,9 @@ test("a warning quotes the cell unchanged", async () => {
 
 test("a column that is not imported is named", async () => {
   await openPreview("Name,Birthday,Address\nIda,9 May,Elm Row");
-  expect(screen.getByText("This column isn’t imported: Address")).toBeOnTheScreen();
+  expect(
+    screen.getByText("This column has values that aren’t imported: Address"),
+  ).toBeOnTheScreen();
 });
 
 test.each([

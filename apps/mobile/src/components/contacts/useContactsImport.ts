@@ -20,8 +20,13 @@ type ContactsImport = {
   importBirthdays: (selectedBirthdays: ContactBirthday[]) => Promise<void>;
 };
 
-function formatWarning(key: "phonesOmitted" | "namesShortened", count: number): string | null {
-  return count > 0 ? t(`contacts:${key}`, { count }) : null;
+const MAX_LISTED_NAME_COUNT = 3;
+
+function formatPhoneWarning(birthdays: ContactBirthday[]): string | null {
+  if (birthdays.length === 0) return null;
+  const names = birthdays.slice(0, MAX_LISTED_NAME_COUNT).map(({ title }) => title);
+  if (birthdays.length > MAX_LISTED_NAME_COUNT) names.push("…");
+  return t("contacts:phonesOmitted", { count: birthdays.length, names: names.join(", ") });
 }
 
 export function useContactsImport(birthdays: ContactBirthday[]): ContactsImport {
@@ -43,11 +48,13 @@ export function useContactsImport(birthdays: ContactBirthday[]): ContactsImport 
       const omittedPhones = selectedBirthdays.filter(
         ({ phoneText }, index) => phoneText !== "" && drafts[index]?.phone === null,
       );
-      const shortenedNames = selectedBirthdays.filter((birthday) => birthday.isTitleShortened);
+      const shortenedCount = selectedBirthdays.filter(
+        ({ isTitleShortened }) => isTitleShortened,
+      ).length;
       const lines = [
         t("importResult", { addedCount: newDrafts.length, skippedCount }),
-        formatWarning("phonesOmitted", omittedPhones.length),
-        formatWarning("namesShortened", shortenedNames.length),
+        formatPhoneWarning(omittedPhones),
+        shortenedCount > 0 && t("contacts:namesShortened", { count: shortenedCount }),
       ];
       return lines.filter(Boolean).join("\n");
     });
