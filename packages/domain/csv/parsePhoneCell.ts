@@ -1,9 +1,24 @@
+import { PhoneNumber } from "libphonenumber-js";
+
 import { isInAssignedRange, parsePhone, parsePhoneNumber } from "../phone/phone";
 
 /** What a spreadsheet leaves of a number that it took for an integer. */
 const BARE_DIGITS = /^([1-9]\d*)(?:[.,]0)?$/;
 /** "7.9E+10" has lost its last digits. */
 const EXPONENT = /\de[+-]?\d/i;
+
+/** Recognizes the app's own export in less time than a parse takes. */
+function isE164(text: string): boolean {
+  if (!/^\+\d+$/.test(text)) return false;
+  try {
+    const phoneNumber = new PhoneNumber(text);
+    // A leading zero can be a trunk prefix, which only a parse removes.
+    return !phoneNumber.nationalNumber.startsWith("0") && phoneNumber.isPossible();
+  } catch {
+    // The constructor throws on an unknown calling code.
+    return false;
+  }
+}
 
 /** A spreadsheet drops both a leading "+" and a leading "0", so `digits` has two readings. */
 function parseBareDigits(digits: string, regionCode: string | null): string | null {
@@ -23,6 +38,8 @@ function parseBareDigits(digits: string, regionCode: string | null): string | nu
 
 /** Returns the E.164 form of a cell, or null when it is invalid or can mean two numbers. */
 export function parsePhoneCell(text: string, regionCode: string | null): string | null {
+  const compactText = text.replace(/[ ()-]/g, "");
+  if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];
   return digits ? parseBareDigits(digits, regionCode) : parsePhone(text, regionCode);

@@ -42,6 +42,13 @@ describe("parsePhone", () => {
     expect(parsePhone("555-1234", regionCode)).toBeNull();
   });
 
+  test.each([
+    ["310-1234", "CA"],
+    ["+1 310 1234", "GB"],
+  ])("reads the Canadian service number %s in region %s", (text, regionCode) => {
+    expect(parsePhone(text, regionCode)).toBe("+13101234");
+  });
+
   test("rejects a national number without a region", () => {
     expect(parsePhone("07400 123456", null)).toBeNull();
   });

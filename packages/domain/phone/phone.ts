@@ -7,8 +7,8 @@ import {
 import metadata from "libphonenumber-js/min/metadata";
 
 /**
- * Lists only the main country of each calling code. All countries that share a code give the same
- * E.164 form, and finding the exact one would take most of the time of a large import.
+ * Lists only the main country of each calling code. Finding the exact country would take most of
+ * the time of a large import, and changes only which lengths are possible, not the E.164 form.
  */
 const MAIN_COUNTRY_METADATA: MetadataJson = {
   ...metadata,
@@ -24,7 +24,10 @@ const MAIN_COUNTRY_METADATA: MetadataJson = {
 export function parsePhoneNumber(text: string, regionCode: string | null): PhoneNumber | null {
   const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
   const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry }, MAIN_COUNTRY_METADATA);
-  return phoneNumber?.isPossible() ? phoneNumber : null;
+  if (!phoneNumber || phoneNumber.isPossible()) return phoneNumber ?? null;
+  // Canada has seven-digit service numbers, but most of that length only lack their area code.
+  const hasSevenDigits = /^\+1\d{7}$/.test(phoneNumber.number);
+  return hasSevenDigits && isInAssignedRange(phoneNumber) ? phoneNumber : null;
 }
 
 /** Returns the E.164 form of `text`, or null. */
