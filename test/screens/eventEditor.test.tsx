@@ -194,3 +194,12 @@ test("an edit keeps the other fields", async () => {
   await renameStoredEvent("Mira Reed");
   expect(app.getData().events).toEqual([{ ...storedEvent, title: "Mira Reed" }]);
 });
+
+test("an invalid stored phone number does not block an edit of another field", async () => {
+  const app = await renderApp({ events: [{ title: "Mira", phone: "+15551234" }] });
+  await pressControl(/^Mira,/);
+  await pressControl("Edit");
+  await typeText("Title", "Mira Vale");
+  await pressControl("Save");
+  expect(app.getData().events).toMatchObject([{ title: "Mira Vale", phone: "+15551234" }]);
+});

@@ -18,7 +18,7 @@ function parseForm(overrides) {
     phone: "",
     ...overrides,
   };
-  return parseEventForm(values, { currentYear: 2027, regionCode: "GB" });
+  return parseEventForm(values, { currentYear: 2027, regionCode: "GB", storedPhone: null });
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { parsePhone } from "../phone/phone";
+import { formatPhone, parsePhone } from "../phone/phone";
 import { type TagNameErrorCode, validateTagName } from "../tag/tag";
 import type { EventDraft, EventKind, ReminderOffset } from "./event";
 import { createEventFieldsSchema, type EventErrorCode } from "./eventSchema";
@@ -26,7 +26,12 @@ export type EventFormErrors = Partial<Record<keyof EventFormValues, EventFormErr
 type EventFormResult =
   { status: "valid"; draft: EventDraft } | { status: "invalid"; errors: EventFormErrors };
 
-type EventFormOptions = { currentYear: number; regionCode: string | null };
+type EventFormOptions = {
+  currentYear: number;
+  regionCode: string | null;
+  /** Accepted while the field is unchanged, so that an invalid stored number blocks no edit. */
+  storedPhone: string | null;
+};
 
 function isBlank(text: string): boolean {
   return text.trim() === "";
@@ -39,9 +44,10 @@ function parseDigits(text: string): number {
 
 export function parseEventForm(
   values: EventFormValues,
-  { currentYear, regionCode }: EventFormOptions,
+  { currentYear, regionCode, storedPhone }: EventFormOptions,
 ): EventFormResult {
-  const phone = parsePhone(values.phone, regionCode);
+  const isPhoneUnchanged = storedPhone !== null && values.phone === formatPhone(storedPhone);
+  const phone = isPhoneUnchanged ? storedPhone : parsePhone(values.phone, regionCode);
   const result = createEventFieldsSchema(currentYear).safeParse({
     ...values,
     day: parseDigits(values.day),

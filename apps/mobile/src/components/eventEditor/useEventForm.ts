@@ -44,12 +44,16 @@ export function useEventForm(
   const [otherEvents] = useState(() =>
     context.dataStore.getState().events.filter(({ id }) => id !== params.eventId),
   );
+  const [storedPhone] = useState(
+    () =>
+      context.dataStore.getState().events.find(({ id }) => id === params.eventId)?.phone ?? null,
+  );
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const commitForm = useModalForm(JSON.stringify(values) !== JSON.stringify(initialValues));
 
   // Errors first appear on Save, and from then on follow the typing.
-  const result = parseEventForm(values, { currentYear, regionCode });
+  const result = parseEventForm(values, { currentYear, regionCode, storedPhone });
   const errors: EventFormErrors = hasSubmitted && result.status === "invalid" ? result.errors : {};
 
   const isDuplicate = result.status === "valid" && hasDuplicate(otherEvents, result.draft);
