@@ -141,7 +141,7 @@ test("the warning about invalid phone numbers names the first three contacts", a
   }));
   await openContacts({ contacts });
   await pressAndWait("Import 4 birthdays");
-  expect(screen.getByText(/were left out: Ann, Ben, Cat, …$/)).toBeOnTheScreen();
+  expect(screen.getByText(/were left out: Ann, Ben, Cat…$/)).toBeOnTheScreen();
 });
 
 test.each(["Jo’el van der Lune", "R2 Bex"])("the name %s is stored unchanged", async (name) => {

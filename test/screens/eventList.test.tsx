@@ -179,6 +179,7 @@ describe("confetti", () => {
     await renderApp({ events: EVENTS_WITH_TODAY });
     await typeText(SEARCH_LABEL, "mum");
     await typeText(SEARCH_LABEL, "");
+    expect(screen.getByText("Anna")).toBeOnTheScreen();
     expect(queryConfetti()).toBeNull();
   });
 });

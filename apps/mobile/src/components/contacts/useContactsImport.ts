@@ -25,8 +25,8 @@ const MAX_LISTED_NAME_COUNT = 3;
 function formatPhoneWarning(birthdays: ContactBirthday[]): string | null {
   if (birthdays.length === 0) return null;
   const names = birthdays.slice(0, MAX_LISTED_NAME_COUNT).map(({ title }) => title);
-  if (birthdays.length > MAX_LISTED_NAME_COUNT) names.push("…");
-  return t("contacts:phonesOmitted", { count: birthdays.length, names: names.join(", ") });
+  const suffix = birthdays.length > names.length ? "…" : "";
+  return t("contacts:phonesOmitted", { count: birthdays.length, names: names.join(", ") + suffix });
 }
 
 export function useContactsImport(birthdays: ContactBirthday[]): ContactsImport {

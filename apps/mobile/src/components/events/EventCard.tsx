@@ -36,6 +36,7 @@ type CardTextProps = { occurrence: EventOccurrence; tags: Tag[]; isCompact: bool
 
 function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement {
   const { event, date, daysLeft, age } = occurrence;
+  const { isStacked } = useTheme();
   const isToday = daysLeft === 0;
   const color = isToday ? "onToday" : "foreground";
   const caption = isToday
@@ -51,6 +52,7 @@ function CardText({ occurrence, tags, isCompact }: CardTextProps): ReactElement 
       <AppText variant={isLongTitle(event.title) ? "wish" : largeTitleVariant} color={color}>
         {event.title}
       </AppText>
+      {!isToday && isStacked && <Countdown daysLeft={daysLeft} />}
       <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
         {ageText !== null && (
           <AppText variant="label" color={color} className="mr-1">
@@ -98,7 +100,7 @@ export function EventCard(props: EventCardProps): ReactElement {
             <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />
           )}
           <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />
-          {!isToday && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
+          {!isToday && !isStacked && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
           {canGreet && !isCompact && !isStacked && (
             <View className="size-11 items-center justify-center">
               {confetti}
