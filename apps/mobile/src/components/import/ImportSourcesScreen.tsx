@@ -5,33 +5,30 @@ import type { ReactElement } from "react";
 
 import { t } from "@candleday/i18n";
 
-import { useTheme } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
-import { IconTile } from "../common/IconTile";
-import { ListRow } from "../common/ListRow";
 import { ScrollScreen } from "../common/ScrollScreen";
 import { Section } from "../common/Section";
 import { TransferHeading } from "../transfer/TransferHeading";
 import { useFilePicker } from "../transfer/useFilePicker";
 import { RestoreSourcesCard } from "./RestoreSourcesCard";
+import { SourceRow } from "./SourceRow";
 
 export function ImportSourcesScreen(): ReactElement {
   const navigation = useNavigation();
   const pickFile = useFilePicker();
-  const iconSize = useTheme().isStacked ? "small" : "medium";
   return (
     <ScrollScreen>
       <TransferHeading title={t("backup:sources.title")} subtitle={t("backup:sources.subtitle")} />
       <Section title={t("backup:sources.addSection")}>
         <Card>
-          <ListRow
-            leading={<IconTile icon={BookUser} size={iconSize} />}
+          <SourceRow
+            icon={BookUser}
             label={t("backup:sources.contacts")}
             description={t("backup:sources.contactsDescription")}
             onPress={() => navigation.navigate("ContactsImport")}
           />
-          <ListRow
-            leading={<IconTile icon={FileSpreadsheet} size={iconSize} />}
+          <SourceRow
+            icon={FileSpreadsheet}
             label={t("backup:sources.csv")}
             description={t("backup:sources.csvDescription")}
             onPress={pickFile}

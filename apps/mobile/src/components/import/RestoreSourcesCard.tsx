@@ -6,28 +6,24 @@ import type { ReactElement } from "react";
 import { t } from "@candleday/i18n";
 
 import { useAppContext } from "../../runtime/useAppContext";
-import { useTheme } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
-import { IconTile } from "../common/IconTile";
-import { ListRow } from "../common/ListRow";
+import { SourceRow } from "./SourceRow";
 
 export function RestoreSourcesCard({ onPickFile }: { onPickFile: () => void }): ReactElement {
   const navigation = useNavigation();
   const { backup } = useAppContext().services;
-
-  const iconSize = useTheme().isStacked ? "small" : "medium";
   return (
     <Card>
       {backup && (
-        <ListRow
-          leading={<IconTile icon={CloudDownload} size={iconSize} />}
+        <SourceRow
+          icon={CloudDownload}
           label={t("backup:sources.cloud")}
           description={t("backup:sources.cloudDescription")}
           onPress={() => navigation.navigate("Restore")}
         />
       )}
-      <ListRow
-        leading={<IconTile icon={ArchiveRestore} size={iconSize} />}
+      <SourceRow
+        icon={ArchiveRestore}
         label={t("backup:sources.backupFile")}
         description={t("backup:sources.backupFileDescription")}
         onPress={onPickFile}
