@@ -38,16 +38,14 @@ export function useEventForm(
   const context = useAppContext();
   const currentYear = useToday().year;
   const { regionCode } = useDeviceLocale();
-  const [initialValues] = useState(() =>
-    getInitialFormValues(context.dataStore.getState(), params),
-  );
-  const [otherEvents] = useState(() =>
-    context.dataStore.getState().events.filter(({ id }) => id !== params.eventId),
-  );
-  const [storedPhone] = useState(
-    () =>
-      context.dataStore.getState().events.find(({ id }) => id === params.eventId)?.phone ?? null,
-  );
+  const [{ initialValues, otherEvents, storedPhone }] = useState(() => {
+    const data = context.dataStore.getState();
+    return {
+      initialValues: getInitialFormValues(data, params),
+      otherEvents: data.events.filter(({ id }) => id !== params.eventId),
+      storedPhone: data.events.find(({ id }) => id === params.eventId)?.phone ?? null,
+    };
+  });
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const commitForm = useModalForm(JSON.stringify(values) !== JSON.stringify(initialValues));
