@@ -1,5 +1,5 @@
 import type { EventDraft } from "../event/event";
-import { parsePhone } from "../phone/phone";
+import { parsePhoneToE164 } from "../phone/phone";
 import type { Settings } from "../settings/settings";
 import type { ContactBirthday } from "./listContactBirthdays";
 
@@ -19,7 +19,7 @@ export function createContactDraft(birthday: ContactBirthday, options: DraftOpti
     year,
     tagNames: [],
     note: "",
-    phone: phoneText === "" ? null : parsePhone(phoneText, options.regionCode),
+    phone: phoneText === "" ? null : parsePhoneToE164(phoneText, options.regionCode),
     reminderOffsets: options.defaultOffsets,
     reminderTime: options.defaultTime,
     customNotificationText: null,

@@ -1,6 +1,6 @@
 import { PhoneNumber } from "libphonenumber-js";
 
-import { isInAssignedRange, parsePhone, parsePhoneNumber } from "../phone/phone";
+import { isInAssignedRange, parsePhoneNumber, parsePhoneToE164 } from "../phone/phone";
 
 /** What a spreadsheet leaves of a number that it took for an integer. */
 const BARE_DIGITS = /^([1-9]\d*)(?:[.,]0)?$/;
@@ -42,5 +42,5 @@ export function parsePhoneCell(text: string, regionCode: string | null): string 
   if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];
-  return digits ? parseBareDigits(digits, regionCode) : parsePhone(text, regionCode);
+  return digits ? parseBareDigits(digits, regionCode) : parsePhoneToE164(text, regionCode);
 }

@@ -1,4 +1,4 @@
-import { formatPhone, parsePhone } from "../phone/phone";
+import { formatPhone, parsePhoneToE164 } from "../phone/phone";
 import { type TagNameErrorCode, validateTagName } from "../tag/tag";
 import type { EventDraft, EventKind, ReminderOffset } from "./event";
 import { createEventFieldsSchema, type EventErrorCode } from "./eventSchema";
@@ -47,7 +47,7 @@ export function parseEventForm(
   { currentYear, regionCode, storedPhone }: EventFormOptions,
 ): EventFormResult {
   const isPhoneUnchanged = storedPhone !== null && values.phone === formatPhone(storedPhone);
-  const phone = isPhoneUnchanged ? storedPhone : parsePhone(values.phone, regionCode);
+  const phone = isPhoneUnchanged ? storedPhone : parsePhoneToE164(values.phone, regionCode);
   const result = createEventFieldsSchema(currentYear).safeParse({
     ...values,
     day: parseDigits(values.day),

@@ -3,7 +3,7 @@ import { getCountries, getExampleNumber, parsePhoneNumberFromString } from "libp
 import examples from "libphonenumber-js/mobile/examples";
 import { describe, expect, test } from "vitest";
 
-import { isInAssignedRange, parsePhone, parsePhoneNumber } from "./phone";
+import { isInAssignedRange, parsePhoneNumber, parsePhoneToE164 } from "./phone";
 
 /** A valid number of any country: its example with other last digits, parsed with all metadata. */
 const validNumberArbitrary = fc
@@ -16,11 +16,11 @@ const validNumberArbitrary = fc
 
 const PROPERTY_OPTIONS = { numRuns: 1000 };
 
-describe("parsePhone", () => {
+describe("parsePhoneToE164", () => {
   test("reads the international format of any country without a region", () => {
     fc.assert(
       fc.property(validNumberArbitrary, (expected) => {
-        expect(parsePhone(expected.formatInternational(), null)).toBe(expected.number);
+        expect(parsePhoneToE164(expected.formatInternational(), null)).toBe(expected.number);
       }),
       PROPERTY_OPTIONS,
     );
@@ -32,25 +32,25 @@ describe("parsePhone", () => {
         const text = phoneNumber.formatNational();
         const expected = parsePhoneNumberFromString(text, phoneNumber.country);
         fc.pre(expected?.isValid() === true);
-        expect(parsePhone(text, phoneNumber.country)).toBe(expected.number);
+        expect(parsePhoneToE164(text, phoneNumber.country)).toBe(expected.number);
       }),
       PROPERTY_OPTIONS,
     );
   });
 
   test.each(["US", "CA"])("rejects a number without its area code in region %s", (regionCode) => {
-    expect(parsePhone("555-1234", regionCode)).toBeNull();
+    expect(parsePhoneToE164("555-1234", regionCode)).toBeNull();
   });
 
   test.each([
     ["310-1234", "CA"],
     ["+1 310 1234", "GB"],
   ])("reads the Canadian service number %s in region %s", (text, regionCode) => {
-    expect(parsePhone(text, regionCode)).toBe("+13101234");
+    expect(parsePhoneToE164(text, regionCode)).toBe("+13101234");
   });
 
   test("rejects a national number without a region", () => {
-    expect(parsePhone("07400 123456", null)).toBeNull();
+    expect(parsePhoneToE164("07400 123456", null)).toBeNull();
   });
 });
 

@@ -24,14 +24,14 @@ const MAIN_COUNTRY_METADATA: MetadataJson = {
 export function parsePhoneNumber(text: string, regionCode: string | null): PhoneNumber | null {
   const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
   const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry }, MAIN_COUNTRY_METADATA);
-  if (!phoneNumber || phoneNumber.isPossible()) return phoneNumber ?? null;
+  if (!phoneNumber) return null;
+  if (phoneNumber.isPossible()) return phoneNumber;
   // Canada has seven-digit service numbers, but most of that length only lack their area code.
   const hasSevenDigits = /^\+1\d{7}$/.test(phoneNumber.number);
   return hasSevenDigits && isInAssignedRange(phoneNumber) ? phoneNumber : null;
 }
 
-/** Returns the E.164 form of `text`, or null. */
-export function parsePhone(text: string, regionCode: string | null): string | null {
+export function parsePhoneToE164(text: string, regionCode: string | null): string | null {
   return parsePhoneNumber(text, regionCode)?.number ?? null;
 }
 
