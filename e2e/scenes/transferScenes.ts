@@ -160,6 +160,11 @@ const FILE_SCENES: Scene[] = [
   },
   createFileScene("preview", FAMILY_CSV, "Import preview"),
   createFileScene("preview-end", FAMILY_CSV, "Import preview", (page) => scrollScreen(page, 600)),
+  createFileScene(
+    "ignored-columns",
+    "Name,Birthday,Address,Gift\nMira Vale,1995-04-03,2 Mill Lane,Tea",
+    "These columns have values",
+  ),
   createFileScene("date-order", AMBIGUOUS_CSV, "Which comes first"),
   createFileScene("date-order-answered", AMBIGUOUS_CSV, "Which comes first", async (page) => {
     await clickControl(page, /^Day first/);
