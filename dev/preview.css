@@ -66,6 +66,11 @@
   visibility: hidden;
 }
 
+/* A hidden list takes no keyboard focus, as on a phone. */
+.phone [aria-hidden="true"].opacity-0 {
+  content-visibility: hidden;
+}
+
 .time-picker {
   margin: 4px 0 14px;
   padding: 8px 14px;

@@ -49,6 +49,11 @@ export const EVENT_SCENES: Scene[] = [
     navigate: (page) => fillField(page, "Search names, notes and tags", "fam"),
   },
   {
+    name: "events-search-many",
+    sampleData: "large",
+    navigate: (page) => fillField(page, "Search names, notes and tags", "marsh"),
+  },
+  {
     name: "events-no-results",
     sampleData: "typical",
     navigate: (page) => fillField(page, "Search names, notes and tags", "zebra"),

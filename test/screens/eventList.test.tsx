@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { listPendingReminders } from "../createTestServices";
 import {
@@ -175,11 +175,20 @@ describe("confetti", () => {
     expect(queryConfetti()).not.toBeNull();
   });
 
-  test("the burst is not repeated when the card returns after a search", async () => {
+  test("the burst is not repeated when the card returns after a tag filter", async () => {
     await renderApp({ events: EVENTS_WITH_TODAY });
-    await typeText(SEARCH_LABEL, "mum");
-    await typeText(SEARCH_LABEL, "");
+    await pressControl("Work", "radio");
+    await pressControl("All", "radio");
     expect(screen.getByText("Anna")).toBeOnTheScreen();
     expect(queryConfetti()).toBeNull();
+  });
+
+  test("the burst is not repeated on the card in search results", async () => {
+    await renderApp({ events: EVENTS_WITH_TODAY });
+    await typeText(SEARCH_LABEL, "anna");
+    const burst = within(screen.getByRole("button", { name: /^Anna/ })).queryByTestId("confetti", {
+      includeHiddenElements: true,
+    });
+    expect(burst).toBeNull();
   });
 });

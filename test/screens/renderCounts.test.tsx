@@ -4,7 +4,7 @@ import * as eventRowModule from "../../apps/mobile/src/components/common/EventRo
 import * as filterBarModule from "../../apps/mobile/src/components/events/EventFilterBar";
 import { generateDrafts } from "../../dev/sampleData/generateDrafts";
 import { createTestContext } from "../createTestServices";
-import { enterForeground, launchApp, pressControl, renderApp } from "../renderApp";
+import { enterForeground, launchApp, pressControl, renderApp, typeText } from "../renderApp";
 
 // With no event today, the list is made of rows rather than cards.
 function generateEvents(count) {
@@ -28,6 +28,15 @@ test("start-up runs as many statements for 5,000 events as for 5", async () => {
 test("fewer than 40 of 5,000 rows are mounted", async () => {
   await renderApp({ events: generateEvents(5000) });
   expect(screen.getAllByLabelText(/, in \d+ days/).length).toBeLessThan(40);
+});
+
+test("clearing a search renders no row", async () => {
+  const rowSpy = jest.spyOn(eventRowModule, "EventRow");
+  await renderApp({ events: generateEvents(100) });
+  await typeText("Search names, notes and tags", "zoe");
+  rowSpy.mockClear();
+  await typeText("Search names, notes and tags", "");
+  expect(rowSpy).not.toHaveBeenCalled();
 });
 
 test("ticking a row re-renders that row, and not the other rows or the screen", async () => {

@@ -20,12 +20,9 @@ type CardSliceProps = { isFirst: boolean; isLast: boolean; children: ReactNode }
 
 /** One row of a card, for a virtualized list in which rows have no common parent. */
 export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactElement {
-  const topClassName = isFirst ? "rounded-t-card" : "";
+  const topClassName = isFirst ? "rounded-t-card" : "border-t border-outline";
   const bottomClassName = isLast ? "rounded-b-card" : "";
   return (
-    <View className={`overflow-hidden bg-card ${topClassName} ${bottomClassName}`}>
-      {!isFirst && <View className="h-px bg-outline" />}
-      {children}
-    </View>
+    <View className={`overflow-hidden bg-card ${topClassName} ${bottomClassName}`}>{children}</View>
   );
 }

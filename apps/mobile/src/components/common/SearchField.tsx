@@ -1,6 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { t } from "@candleday/i18n";
@@ -19,7 +19,12 @@ type SearchFieldProps = {
 };
 
 export function SearchField(props: SearchFieldProps): ReactElement {
+  const { value, onChangeText } = props;
   const { colors, isStacked } = useTheme();
+  const clearButton = useMemo(
+    () => <IconButton label={t("clearText")} icon={X} onPress={() => onChangeText("")} />,
+    [onChangeText],
+  );
   return (
     <View className="flex-row items-center gap-2 rounded-input bg-muted pl-3">
       <Icon icon={Search} color="mutedForeground" size={18} />
@@ -33,9 +38,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         enterKeyHint="search"
         className="min-h-11 min-w-0 flex-1 py-2"
       />
-      {props.value !== "" && (
-        <IconButton label={t("clearText")} icon={X} onPress={() => props.onChangeText("")} />
-      )}
+      {/* Hidden rather than unmounted, so that the first keystroke does not pay for its icon. */}
+      <View style={{ display: value === "" ? "none" : "flex" }}>{clearButton}</View>
     </View>
   );
 }

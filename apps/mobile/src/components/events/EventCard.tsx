@@ -86,7 +86,7 @@ export function EventCard(props: EventCardProps): ReactElement {
   const confetti = hasConfetti && <Confetti key={burstId} burstId={burstId} />;
 
   return (
-    <View className={`overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"}`}>
+    <View className={`mt-2 overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"}`}>
       {isToday && <TodayGradient />}
       <View className="flex-row items-center">
         <Touchable

@@ -5,7 +5,7 @@ import { t } from "@candleday/i18n";
 
 import { SearchField } from "../common/SearchField";
 import { TagFilter } from "./TagFilter";
-import type { EventFilter } from "./useEventList";
+import type { EventFilter } from "./useEventFilter";
 
 export function EventFilterBar({ filter }: { filter: EventFilter }): ReactElement {
   return (

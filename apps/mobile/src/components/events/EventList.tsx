@@ -1,23 +1,16 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, useCallback } from "react";
+import { type ComponentType, memo, type ReactElement, useCallback } from "react";
 
 import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
 
-import { useAppData } from "../../runtime/useAppContext";
-import { FadeOnChange } from "../common/FadeOnChange";
 import { LIST_PROPS } from "../common/listProps";
-import { EventListBanners } from "./EventListBanners";
-import { OccurrenceItem, SectionHeaderItem } from "./EventListItems";
+import { EventListCell, getItemKey } from "./EventListCell";
 import type { SelectionStore } from "./selectionStore";
-import type { EventFilter } from "./useEventList";
-import { useListScroll } from "./useListScroll";
+import type { EventListRef } from "./useListScroll";
 
 const DRAW_DISTANCE = 250;
-
-function getItemKey(item: EventListItem): string {
-  if (item.type !== "header") return item.occurrence.event.id;
-  return item.month === null ? "near" : `${item.month.year}-${item.month.month}`;
-}
+// Without a limit, every card that has been in view stays mounted in the pool.
+const MAX_POOLED_ITEM_COUNT = 3;
 
 function getItemType(item: EventListItem): string {
   return item.type;
@@ -25,35 +18,36 @@ function getItemType(item: EventListItem): string {
 
 type EventListProps = {
   items: EventListItem[];
-  filter: EventFilter;
   selectionStore: SelectionStore;
+  Header: ComponentType;
+  ref: EventListRef;
+  /** Whether rows beyond the viewport are rendered ahead of a scroll. */
+  isPrerendering: boolean;
 };
 
-export function EventList({ items, filter, selectionStore }: EventListProps): ReactElement {
-  const listRef = useListScroll(filter);
-  const eventCount = useAppData((data) => data.events.length);
+// Memoized, so that typing in the search field does not re-render it.
+export const EventList = memo(function EventList({
+  items,
+  selectionStore,
+  Header,
+  ref,
+  isPrerendering,
+}: EventListProps): ReactElement {
   const renderItem = useCallback<ListRenderItem<EventListItem>>(
-    ({ item }) =>
-      item.type === "header" ? (
-        <SectionHeaderItem month={item.month} />
-      ) : (
-        <OccurrenceItem {...item} selectionStore={selectionStore} />
-      ),
+    ({ item }) => <EventListCell item={item} selectionStore={selectionStore} />,
     [selectionStore],
   );
   return (
-    <FadeOnChange changeKey={`${eventCount}/${filter.tagId}`}>
-      <FlashList
-        {...LIST_PROPS}
-        ref={listRef}
-        // While typing, only visible rows are rendered. Dragging the list dismisses the keyboard.
-        drawDistance={filter.isSearchFocused ? 0 : DRAW_DISTANCE}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        ListHeaderComponent={EventListBanners}
-      />
-    </FadeOnChange>
+    <FlashList
+      {...LIST_PROPS}
+      ref={ref}
+      drawDistance={isPrerendering ? DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={MAX_POOLED_ITEM_COUNT}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      ListHeaderComponent={Header}
+    />
   );
-}
+});

@@ -9,7 +9,6 @@ import { t } from "@candleday/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { EventListBanners } from "./EventListBanners";
-import type { EventFilter } from "./useEventList";
 
 export function NoEventsState(): ReactElement {
   const navigation = useNavigation();
@@ -34,19 +33,14 @@ export function NoEventsState(): ReactElement {
   );
 }
 
-export function NoMatchesState({ filter }: { filter: EventFilter }): ReactElement {
-  function clearFilter(): void {
-    filter.setQuery("");
-    filter.setTagId(null);
-  }
-
+export function NoMatchesState({ onClear }: { onClear: () => void }): ReactElement {
   return (
     <EmptyState
       icon={SearchX}
       title={t("events:noResults.title")}
       message={t("events:noResults.message")}
     >
-      <Button label={t("clearSearch")} variant="secondary" onPress={clearFilter} />
+      <Button label={t("clearSearch")} variant="secondary" onPress={onClear} />
     </EmptyState>
   );
 }

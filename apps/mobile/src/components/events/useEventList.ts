@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 
 import {
   buildEventListItems,
@@ -11,74 +11,70 @@ import {
 import { buildSearchIndex, searchEvents } from "@candleday/domain/event/searchEvents";
 
 import { useAppData, useToday } from "../../runtime/useAppContext";
+import { type EventFilter, useEventFilter } from "./useEventFilter";
 
-export type EventFilter = {
-  query: string;
-  tagId: string | null;
-  isSearchFocused: boolean;
-  setQuery: (query: string) => void;
-  setTagId: (tagId: string | null) => void;
-  setIsSearchFocused: (isFocused: boolean) => void;
-};
-
-type EventList = {
+export type EventListState = {
   filter: EventFilter;
   hasEvents: boolean;
-  /** The occurrences that pass the search and the tag filter. */
-  matches: EventOccurrence[];
+  /** The query is not blank. */
+  isSearching: boolean;
+  /** The query is not blank, or the search field has focus. */
+  isSearchActive: boolean;
+  nearestEventId: string | undefined;
+  /** The items that pass the tag filter, whatever the query. */
   items: EventListItem[];
+  /** Returns the occurrences that match `query` and the tag filter; none for a blank `query`. */
+  findResults: (query: string) => EventOccurrence[];
+  /** The result of `findResults` for the current query. */
+  searchResults: EventOccurrence[];
+  /** The occurrences that the screen lists. */
+  matches: EventOccurrence[];
 };
 
-export function useEventList(): EventList {
+function filterByTag(occurrences: EventOccurrence[], tagId: string | null): EventOccurrence[] {
+  if (tagId === null) return occurrences;
+  return occurrences.filter(({ event }) => event.tagIds.includes(tagId));
+}
+
+export function useEventList(): EventListState {
   const events = useAppData((data) => data.events);
   const tags = useAppData((data) => data.tags);
   const today = useToday();
-  const [query, setQuery] = useState("");
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const [chosenTagId, setTagId] = useState<string | null>(null);
-  // The chosen tag can be deleted in Settings while this screen stays mounted.
-  const tagId = tags.some(({ id }) => id === chosenTagId) ? chosenTagId : null;
-  // Not a deferred value: FlashList changes its layouts during render, which must be synchronous.
-  const trimmedQuery = query.trim();
-
-  // A filter must not hide events that the user has just added or imported.
-  const [knownEventCount, setKnownEventCount] = useState(events.length);
-  if (events.length !== knownEventCount) {
-    setKnownEventCount(events.length);
-    if (events.length > knownEventCount) {
-      setQuery("");
-      setTagId(null);
-    }
-  }
+  const filter = useEventFilter();
+  const { tagId } = filter;
+  const isSearching = filter.query.trim() !== "";
+  const isSearchActive = isSearching || filter.isSearchFocused;
 
   const occurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
-  // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
-  const needsIndex = isSearchFocused || trimmedQuery !== "";
-  const searchIndex = useMemo(
-    () => (needsIndex ? buildSearchIndex(occurrences, tags) : []),
-    [needsIndex, occurrences, tags],
-  );
-  const searchResults = useMemo(
-    () => (trimmedQuery === "" ? occurrences : searchEvents(searchIndex, trimmedQuery)),
-    [occurrences, searchIndex, trimmedQuery],
-  );
-  const matches = useMemo(
-    () =>
-      tagId === null
-        ? searchResults
-        : searchResults.filter(({ event }) => event.tagIds.includes(tagId)),
-    [searchResults, tagId],
-  );
   const nearestEventId = occurrences[0]?.event.id;
+  const taggedOccurrences = useMemo(() => filterByTag(occurrences, tagId), [occurrences, tagId]);
   const items = useMemo(
-    () => buildEventListItems(matches, nearestEventId),
-    [matches, nearestEventId],
+    () => buildEventListItems(taggedOccurrences, nearestEventId),
+    [taggedOccurrences, nearestEventId],
   );
 
+  // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
+
+  const searchIndex = useMemo(
+    () => (isSearchActive ? buildSearchIndex(occurrences, tags) : []),
+    [isSearchActive, occurrences, tags],
+  );
+  const findResults = useCallback(
+    (query: string) =>
+      query.trim() === "" ? [] : filterByTag(searchEvents(searchIndex, query), tagId),
+    [searchIndex, tagId],
+  );
+  const searchResults = useMemo(() => findResults(filter.query), [findResults, filter.query]);
+
   return {
-    filter: { query, tagId, isSearchFocused, setQuery, setTagId, setIsSearchFocused },
+    filter,
     hasEvents: events.length > 0,
-    matches,
+    isSearching,
+    isSearchActive,
+    nearestEventId,
     items,
+    findResults,
+    searchResults,
+    matches: isSearching ? searchResults : taggedOccurrences,
   };
 }

@@ -5,18 +5,16 @@ import { type RefObject, useEffect, useRef } from "react";
 import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
 
 import { useAppContext } from "../../runtime/useAppContext";
-import type { EventFilter } from "./useEventList";
 
-/** Returns the list's ref, and scrolls to the top for new results, a notice or a tap on the tab. */
-export function useListScroll({
-  query,
-  tagId,
-}: EventFilter): RefObject<FlashListRef<EventListItem> | null> {
+export type EventListRef = RefObject<FlashListRef<EventListItem> | null>;
+
+/** Returns the list's ref, and scrolls to the top for a new `filterKey`, a notice or a tab press. */
+export function useListScroll(filterKey: string | null): EventListRef {
   const { noticeStore } = useAppContext();
-  const listRef = useRef<FlashListRef<EventListItem>>(null);
+  const listRef: EventListRef = useRef(null);
   useScrollToTop(listRef);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: query and tagId are the triggers.
-  useEffect(() => listRef.current?.scrollToTop(), [query, tagId]);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: filterKey is the trigger.
+  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
   useEffect(
     () =>
       noticeStore.subscribe(({ message }) => {

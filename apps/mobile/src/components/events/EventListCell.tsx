@@ -14,13 +14,18 @@ import { SectionTitle } from "../common/Section";
 import { EventCard } from "./EventCard";
 import type { SelectionStore } from "./selectionStore";
 
+export function getItemKey(item: EventListItem): string {
+  if (item.type !== "header") return item.occurrence.event.id;
+  return item.month === null ? "near" : `${item.month.year}-${item.month.month}`;
+}
+
 function formatSectionTitle(month: CalendarMonth | null, currentYear: number): string {
   if (month === null) return t("events:nextSevenDays");
   const name = getMonthName(month.month);
   return month.year === currentYear ? name : `${name} ${month.year}`;
 }
 
-export function SectionHeaderItem({ month }: { month: CalendarMonth | null }): ReactElement {
+function SectionHeaderItem({ month }: { month: CalendarMonth | null }): ReactElement {
   const today = useToday();
   return (
     <View className="pb-2 pt-4">
@@ -34,7 +39,7 @@ type OccurrenceItemProps = Exclude<EventListItem, { type: "header" }> & {
 };
 
 /** Connects a card or row to navigation and multi-select. Memoized for rows that stay in view. */
-export const OccurrenceItem = memo(function OccurrenceItem({
+const OccurrenceItem = memo(function OccurrenceItem({
   selectionStore,
   ...item
 }: OccurrenceItemProps): ReactElement {
@@ -67,13 +72,18 @@ export const OccurrenceItem = memo(function OccurrenceItem({
     );
   }
   return (
-    <View className="pt-2">
-      <EventCard
-        {...occurrenceProps}
-        isCompact={!item.isOnlyCard}
-        hasConfetti={item.isNearest}
-        onSendGreeting={() => navigation.navigate("GreetingComposer", { eventId })}
-      />
-    </View>
+    <EventCard
+      {...occurrenceProps}
+      isCompact={!item.isOnlyCard}
+      hasConfetti={item.isNearest}
+      onSendGreeting={() => navigation.navigate("GreetingComposer", { eventId })}
+    />
   );
 });
+
+type EventListCellProps = { item: EventListItem; selectionStore: SelectionStore };
+
+export function EventListCell({ item, selectionStore }: EventListCellProps): ReactElement {
+  if (item.type === "header") return <SectionHeaderItem month={item.month} />;
+  return <OccurrenceItem {...item} selectionStore={selectionStore} />;
+}

@@ -1,0 +1,77 @@
+import { beforeEach, expect, test } from "vitest";
+
+import { clickControl, fillField, scrollScreen, waitUntilStable } from "./helpers/actions";
+import { LIGHT_DISPLAY } from "./helpers/openPhone";
+import { setUpPhone } from "./helpers/setUpPhone";
+
+const SEARCH_LABEL = "Search names, notes and tags";
+const ROW_LABEL = /, (Today|in \d+ days?)/;
+
+const phone = setUpPhone(LIGHT_DISPLAY);
+
+beforeEach(() => phone.installApp({ sampleData: "large" }));
+
+async function searchEvents(query) {
+  await fillField(phone.page, SEARCH_LABEL, query);
+  await waitUntilStable(phone.page);
+}
+
+async function scrollList(distance) {
+  await scrollScreen(phone.page, distance);
+  await waitUntilStable(phone.page);
+}
+
+/** Returns the labels of the rows within the viewport, from top to bottom. */
+function listVisibleLabels() {
+  return phone.page.getByRole("button", { name: ROW_LABEL }).evaluateAll((rows) =>
+    rows
+      .map((row) => ({ label: row.ariaLabel, top: row.getBoundingClientRect().top }))
+      .filter(({ top }) => top >= 0 && top < innerHeight)
+      .sort((left, right) => left.top - right.top)
+      .map(({ label }) => label),
+  );
+}
+
+test("clearing a search returns to the same scroll offset", async () => {
+  await scrollList(3000);
+  const expectedLabels = await listVisibleLabels();
+  await searchEvents("marsh");
+  await clickControl(phone.page, "Clear text");
+  await waitUntilStable(phone.page);
+  expect(await listVisibleLabels()).toEqual(expectedLabels);
+});
+
+test("a new query scrolls the results to the top", async () => {
+  await searchEvents("marsh");
+  const [expectedLabel] = await listVisibleLabels();
+  await searchEvents("mars");
+  await scrollList(3000);
+  await searchEvents("marsh");
+  expect((await listVisibleLabels())[0]).toBe(expectedLabel);
+});
+
+test("rows of the previous query are out of view until the trailing results render", async () => {
+  const { page } = phone;
+  await searchEvents("marsh");
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await fillField(page, SEARCH_LABEL, "quill");
+  const labels = await listVisibleLabels();
+  await page.clock.resume();
+  expect(labels).toEqual(Array(3).fill(expect.stringContaining("Quill")));
+});
+
+test("a row opens while the empty search field has focus", async () => {
+  const { page } = phone;
+  await page.getByRole("searchbox").focus();
+  await clickControl(page, ROW_LABEL);
+  await expect.poll(() => page.getByRole("button", { name: "Edit" }).isVisible()).toBe(true);
+});
+
+test("fewer than 40 rows are mounted while scrolled results cover a scrolled list", async () => {
+  await scrollList(3000);
+  await searchEvents("marsh");
+  await phone.page.getByRole("searchbox").blur();
+  await scrollList(3000);
+  expect(await phone.page.getByLabel(ROW_LABEL).count()).toBeLessThan(40);
+});

@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { answerDialog, flushUpdates, pressControl, renderApp, typeText } from "../renderApp";
+
+const SEARCH_LABEL = "Search names, notes and tags";
+const GUEST_TITLES = ["Guest 1", "Guest 2", "Guest 3", "Guest 4", "Guest 5"];
+const EVENTS = [
+  { title: "Host", day: 1, month: 4 },
+  ...GUEST_TITLES.map((title, index) => ({ title, day: index + 1, month: 5 })),
+];
+
+function listVisibleTitles() {
+  return screen.queryAllByText(/^(Host|Guest \d)$/).map(({ props }) => props.children);
+}
+
+test("the first three results render with the keystroke", async () => {
+  await renderApp({ events: EVENTS });
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), "focus");
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), "guest");
+  expect(listVisibleTitles()).toEqual(GUEST_TITLES.slice(0, 3));
+});
+
+test("the other results follow once typing pauses", async () => {
+  await renderApp({ events: EVENTS });
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), "focus");
+  await typeText(SEARCH_LABEL, "guest");
+  expect(listVisibleTitles()).toEqual(GUEST_TITLES);
+});
+
+test("a narrower query leaves no earlier result", async () => {
+  await renderApp({ events: EVENTS });
+  await typeText(SEARCH_LABEL, "guest");
+  await typeText(SEARCH_LABEL, "guest 5");
+  expect(listVisibleTitles()).toEqual(["Guest 5"]);
+});
+
+test("the whole list returns with the keystroke that clears the query", async () => {
+  await renderApp({ events: EVENTS });
+  await typeText(SEARCH_LABEL, "host");
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), "");
+  expect(listVisibleTitles()).toEqual(["Host", ...GUEST_TITLES]);
+});
+
+test("deleting a leading result moves the next one up", async () => {
+  const app = await renderApp({ events: EVENTS });
+  await typeText(SEARCH_LABEL, "guest");
+  await pressControl("Select events");
+  await pressControl(/^Guest 1/, "checkbox");
+  await pressControl("Delete 1 event");
+  await answerDialog(app, "Delete");
+  expect(listVisibleTitles()).toEqual(GUEST_TITLES.slice(1));
+});
+
+test("an import's notice ends the search that would hide it", async () => {
+  const app = await renderApp({ events: EVENTS });
+  await typeText(SEARCH_LABEL, "guest");
+  act(() => app.context.noticeStore.setState({ message: "0 added, 6 skipped" }));
+  await flushUpdates();
+  expect(screen.getByText("0 added, 6 skipped")).toBeOnTheScreen();
+});
