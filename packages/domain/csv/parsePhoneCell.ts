@@ -1,27 +1,18 @@
-import { PhoneNumber } from "libphonenumber-js";
-
-import { isInAssignedRange, parsePhoneNumber, parsePhoneToE164 } from "../phone/phone";
+import { isInAssignedRange } from "../phone/isInAssignedRange";
+import {
+  createInternationalNumber,
+  createNationalNumber,
+  parsePhoneNumber,
+  parsePhoneToE164,
+} from "../phone/phone";
 
 /** What a spreadsheet leaves of a number that it took for an integer. */
 const BARE_DIGITS = /^([1-9]\d*)(?:[.,]0)?$/;
 /** "7.9E+10" has lost its last digits. */
 const EXPONENT = /\de[+-]?\d/i;
 
-/** Recognizes the app's own export in less time than a parse takes. */
-function isE164(text: string): boolean {
-  if (!/^\+\d+$/.test(text)) return false;
-  try {
-    const phoneNumber = new PhoneNumber(text);
-    // A leading zero can be a trunk prefix, which only a parse removes.
-    return !phoneNumber.nationalNumber.startsWith("0") && phoneNumber.isPossible();
-  } catch {
-    // The constructor throws on an unknown calling code.
-    return false;
-  }
-}
-
-/** A spreadsheet drops both a leading "+" and a leading "0", so `digits` has two readings. */
-function parseBareDigits(digits: string, regionCode: string | null): string | null {
+/** For digits that can hold a trunk prefix or a calling code, or that are in no assigned range. */
+function parseBothReadings(digits: string, regionCode: string | null): string | null {
   const internationalText = `+${digits}`;
   const national = parsePhoneNumber(digits, regionCode);
   if (national?.number === internationalText) return internationalText;
@@ -36,10 +27,17 @@ function parseBareDigits(digits: string, regionCode: string | null): string | nu
   return isNationalAssigned ? national.number : internationalText;
 }
 
+/** A spreadsheet drops both a leading "+" and a leading "0", so `digits` has two readings. */
+function parseBareDigits(digits: string, regionCode: string | null): string | null {
+  // Most cells are valid national numbers as they are, and need neither parse.
+  const national = createNationalNumber(digits, regionCode);
+  if (!national?.isValid()) return parseBothReadings(digits, regionCode);
+  const international = createInternationalNumber(digits);
+  return international && isInAssignedRange(international) ? null : national.number;
+}
+
 /** Returns the E.164 form of a cell, or null when it is invalid or can mean two numbers. */
 export function parsePhoneCell(text: string, regionCode: string | null): string | null {
-  const compactText = text.replace(/[ ()-]/g, "");
-  if (isE164(compactText)) return compactText;
   if (EXPONENT.test(text)) return null;
   const digits = BARE_DIGITS.exec(text)?.[1];
   return digits ? parseBareDigits(digits, regionCode) : parsePhoneToE164(text, regionCode);

@@ -3,7 +3,8 @@ import { getCountries, getExampleNumber, parsePhoneNumberFromString } from "libp
 import examples from "libphonenumber-js/mobile/examples";
 import { describe, expect, test } from "vitest";
 
-import { isInAssignedRange, parsePhoneNumber, parsePhoneToE164 } from "./phone";
+import { isInAssignedRange } from "./isInAssignedRange";
+import { parsePhoneNumber, parsePhoneToE164 } from "./phone";
 
 /** A valid number of any country: its example with other last digits, parsed with all metadata. */
 const validNumberArbitrary = fc
@@ -55,6 +56,15 @@ describe("parsePhoneToE164", () => {
 });
 
 describe("isInAssignedRange", () => {
+  test("accepts a valid number of any country", () => {
+    fc.assert(
+      fc.property(validNumberArbitrary, ({ number }) => {
+        expect(isInAssignedRange(parsePhoneNumber(number, null))).toBe(true);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   test.each([
     ["+12125551234", true],
     ["+14165551234", true],

@@ -1,10 +1,8 @@
-import { isSupportedCountry, isValidPhoneNumber } from "libphonenumber-js";
-import {
-  type MetadataJson,
-  type PhoneNumber,
-  parsePhoneNumberFromString,
-} from "libphonenumber-js/core";
+import { getCountryCallingCode, isSupportedCountry } from "libphonenumber-js";
+import { type MetadataJson, PhoneNumber, parsePhoneNumberFromString } from "libphonenumber-js/core";
 import metadata from "libphonenumber-js/min/metadata";
+
+import { isInAssignedRange } from "./isInAssignedRange";
 
 /**
  * Lists only the main country of each calling code. Finding the exact country would take most of
@@ -35,9 +33,22 @@ export function parsePhoneToE164(text: string, regionCode: string | null): strin
   return parsePhoneNumber(text, regionCode)?.number ?? null;
 }
 
-/** True when the main country of the calling code, or else another one, uses the number's range. */
-export function isInAssignedRange(phoneNumber: PhoneNumber): boolean {
-  return phoneNumber.isValid() || isValidPhoneNumber(phoneNumber.number);
+/** Reads `digits` as a calling code and the rest, unparsed. Null without a known calling code. */
+export function createInternationalNumber(digits: string): PhoneNumber | null {
+  try {
+    return new PhoneNumber(`+${digits}`, MAIN_COUNTRY_METADATA);
+  } catch {
+    return null;
+  }
+}
+
+/** Reads `digits` as what follows the calling code of `regionCode`, unparsed. */
+export function createNationalNumber(
+  digits: string,
+  regionCode: string | null,
+): PhoneNumber | null {
+  if (!regionCode || !isSupportedCountry(regionCode)) return null;
+  return createInternationalNumber(getCountryCallingCode(regionCode) + digits);
 }
 
 /** Adds the international grouping to an E.164 number. */
