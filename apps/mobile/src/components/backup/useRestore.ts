@@ -48,9 +48,11 @@ export function useRestore(backup: BackupContents, source: BackupSource): Restor
     if (mode === "replace" && hasModeChoice && !(await confirmReplace())) return;
     await runImport(insertedCount, async (onProgress) => {
       await restoreBackup(context, backup, { mode, source, onProgress });
-      return mode === "merge"
-        ? t("importResult", counts)
-        : t("backup:restore.restored", { count: insertedCount });
+      const message =
+        mode === "merge"
+          ? t("importResult", counts)
+          : t("backup:restore.restored", { count: insertedCount });
+      return { message, hasWarning: false };
     });
   }
 

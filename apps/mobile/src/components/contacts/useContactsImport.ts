@@ -51,12 +51,12 @@ export function useContactsImport(birthdays: ContactBirthday[]): ContactsImport 
       const shortenedCount = selectedBirthdays.filter(
         ({ isTitleShortened }) => isTitleShortened,
       ).length;
-      const lines = [
-        t("importResult", { addedCount: newDrafts.length, skippedCount }),
+      const warnings = [
         formatPhoneWarning(omittedPhones),
         shortenedCount > 0 && t("contacts:namesShortened", { count: shortenedCount }),
-      ];
-      return lines.filter(Boolean).join("\n");
+      ].filter(Boolean);
+      const result = t("importResult", { addedCount: newDrafts.length, skippedCount });
+      return { message: [result, ...warnings].join("\n"), hasWarning: warnings.length > 0 };
     });
 
   return { addedIds, storedEventCount: events.length, progress, importBirthdays };

@@ -80,7 +80,8 @@ export function useCsvPreview(csv: ParsedCsv): CsvPreview {
     runImport(newDrafts.length, async (onProgress) => {
       await addEvents(context, newDrafts, onProgress);
       const skippedCount = counts.duplicateCount + counts.errorRowCount;
-      return t("importResult", { addedCount: newDrafts.length, skippedCount });
+      const message = t("importResult", { addedCount: newDrafts.length, skippedCount });
+      return { message, hasWarning: false };
     });
 
   return {

@@ -1,4 +1,5 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -11,14 +12,19 @@ import { ReminderBanner } from "../common/ReminderBanner";
 
 export function EventListBanners(): ReactElement {
   const { noticeStore } = useAppContext();
-  const message = useStore(noticeStore, (state) => state.message);
+  const { message, hasWarning } = useStore(noticeStore);
   const action = { label: t("dismiss"), onPress: () => noticeStore.setState({ message: null }) };
   // The empty view makes the gap precede the first banner, and take no space without one.
   return (
     <View className="gap-2">
       <View />
       {message !== null && (
-        <Banner icon={CircleCheck} tone="success" message={message} action={action} />
+        <Banner
+          icon={hasWarning ? TriangleAlert : CircleCheck}
+          tone={hasWarning ? "accent" : "success"}
+          message={message}
+          action={action}
+        />
       )}
       <ReminderBanner />
     </View>

@@ -3,13 +3,14 @@ import { useEffect, useState } from "react";
 
 import type { InsertProgressListener } from "../../repositories/insertRows";
 import { useAppContext } from "../../runtime/useAppContext";
+import type { Notice } from "../../stores/noticeStore";
 import { waitForRender } from "../../utils/waitForRender";
 import { useExclusiveWriteAction } from "../common/useWriteAction";
 
 export type ImportProgress = { insertedCount: number; totalCount: number };
 
-/** Writes the events and resolves with the message for the result banner. */
-type WriteImport = (onProgress: InsertProgressListener) => Promise<string>;
+/** Writes the events and resolves with the notice for the result banner. */
+type WriteImport = (onProgress: InsertProgressListener) => Promise<Notice>;
 
 export type ImportRunner = {
   /** Null until an import starts, and again after it fails. */
@@ -38,8 +39,8 @@ export function useImportRunner(): ImportRunner {
       setProgress({ insertedCount: 0, totalCount });
       try {
         await waitForRender();
-        const message = await write((insertedCount) => setProgress({ insertedCount, totalCount }));
-        noticeStore.setState({ message });
+        const notice = await write((insertedCount) => setProgress({ insertedCount, totalCount }));
+        noticeStore.setState(notice);
         setIsCommitted(true);
       } catch (error) {
         setProgress(null);
