@@ -66,7 +66,7 @@
   visibility: hidden;
 }
 
-/* A hidden list takes no keyboard focus, as on a phone. */
+/* A browser would paint a transparent list and move the keyboard focus through its rows. */
 .phone [aria-hidden="true"].opacity-0 {
   content-visibility: hidden;
 }

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
-import { clickControl, fillField, scrollScreen, waitUntilStable } from "./helpers/actions";
+import { clickControl, fillField, openTab, scrollScreen, waitUntilStable } from "./helpers/actions";
 import { LIGHT_DISPLAY } from "./helpers/openPhone";
 import { setUpPhone } from "./helpers/setUpPhone";
 
@@ -11,9 +11,15 @@ const phone = setUpPhone(LIGHT_DISPLAY);
 
 beforeEach(() => phone.installApp({ sampleData: "large" }));
 
+async function waitForTrailingResults() {
+  // The page is stable during the debounce, so that delay must pass first.
+  await phone.page.waitForTimeout(300);
+  await waitUntilStable(phone.page);
+}
+
 async function searchEvents(query) {
   await fillField(phone.page, SEARCH_LABEL, query);
-  await waitUntilStable(phone.page);
+  await waitForTrailingResults();
 }
 
 async function scrollList(distance) {
@@ -55,10 +61,28 @@ test("rows of the previous query are out of view until the trailing results rend
   await searchEvents("marsh");
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await fillField(page, SEARCH_LABEL, "quill");
+  await fillField(page, SEARCH_LABEL, "marsh 1923");
   const labels = await listVisibleLabels();
   await page.clock.resume();
-  expect(labels).toEqual(Array(3).fill(expect.stringContaining("Quill")));
+  expect(labels).toEqual([expect.stringContaining("Marsh 1923")]);
+});
+
+test("a press on the tab during a search leaves the covered list's scroll offset", async () => {
+  await scrollList(3000);
+  const expectedLabels = await listVisibleLabels();
+  await searchEvents("marsh");
+  await openTab(phone.page, "Events");
+  await searchEvents("");
+  expect(await listVisibleLabels()).toEqual(expectedLabels);
+});
+
+test("fast typing ends with the same results as a pasted query", async () => {
+  await searchEvents("marsh 1");
+  const expectedLabels = await listVisibleLabels();
+  await searchEvents("");
+  await phone.page.keyboard.type("marsh 1", { delay: 40 });
+  await waitForTrailingResults();
+  expect(await listVisibleLabels()).toEqual(expectedLabels);
 });
 
 test("a row opens while the empty search field has focus", async () => {

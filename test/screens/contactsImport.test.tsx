@@ -132,6 +132,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  [IDA.phone, false],
+  ["123", true],
+])("with the phone number %s, the notice's hasWarning is %s", async (phone, expected) => {
+  const app = await openContacts({ contacts: [{ ...IDA, phone }] });
+  await pressAndWait("Import 1 birthday");
+  expect(app.context.noticeStore.getState().notice.hasWarning).toBe(expected);
+});
+
 test("the warning about invalid phone numbers names the first three contacts", async () => {
   const contacts = ["Ann", "Ben", "Cat", "Dan"].map((name) => ({
     ...IDA,

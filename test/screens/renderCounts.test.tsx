@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as eventRowModule from "../../apps/mobile/src/components/common/EventRow";
 import * as filterBarModule from "../../apps/mobile/src/components/events/EventFilterBar";
@@ -30,9 +30,10 @@ test("fewer than 40 of 5,000 rows are mounted", async () => {
   expect(screen.getAllByLabelText(/, in \d+ days/).length).toBeLessThan(40);
 });
 
-test("clearing a search renders no row", async () => {
+test("the keystroke that clears a search renders no row", async () => {
   const rowSpy = jest.spyOn(eventRowModule, "EventRow");
   await renderApp({ events: generateEvents(100) });
+  fireEvent(screen.getByRole("searchbox"), "focus");
   await typeText("Search names, notes and tags", "zoe");
   rowSpy.mockClear();
   await typeText("Search names, notes and tags", "");

@@ -1,7 +1,7 @@
 import { isInAssignedRange } from "../phone/isInAssignedRange";
 import {
-  createInternationalNumber,
-  createNationalNumber,
+  buildInternationalNumber,
+  buildNumberInRegion,
   parsePhoneNumber,
   parsePhoneToE164,
 } from "../phone/phone";
@@ -30,9 +30,9 @@ function parseBothReadings(digits: string, regionCode: string | null): string | 
 /** A spreadsheet drops both a leading "+" and a leading "0", so `digits` has two readings. */
 function parseBareDigits(digits: string, regionCode: string | null): string | null {
   // Most cells are valid national numbers as they are, and need neither parse.
-  const national = createNationalNumber(digits, regionCode);
+  const national = buildNumberInRegion(digits, regionCode);
   if (!national?.isValid()) return parseBothReadings(digits, regionCode);
-  const international = createInternationalNumber(digits);
+  const international = buildInternationalNumber(digits);
   return international && isInAssignedRange(international) ? null : national.number;
 }
 

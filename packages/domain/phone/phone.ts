@@ -34,7 +34,7 @@ export function parsePhoneToE164(text: string, regionCode: string | null): strin
 }
 
 /** Reads `digits` as a calling code and the rest, unparsed. Null without a known calling code. */
-export function createInternationalNumber(digits: string): PhoneNumber | null {
+export function buildInternationalNumber(digits: string): PhoneNumber | null {
   try {
     return new PhoneNumber(`+${digits}`, MAIN_COUNTRY_METADATA);
   } catch {
@@ -43,12 +43,9 @@ export function createInternationalNumber(digits: string): PhoneNumber | null {
 }
 
 /** Reads `digits` as what follows the calling code of `regionCode`, unparsed. */
-export function createNationalNumber(
-  digits: string,
-  regionCode: string | null,
-): PhoneNumber | null {
+export function buildNumberInRegion(digits: string, regionCode: string | null): PhoneNumber | null {
   if (!regionCode || !isSupportedCountry(regionCode)) return null;
-  return createInternationalNumber(getCountryCallingCode(regionCode) + digits);
+  return buildInternationalNumber(getCountryCallingCode(regionCode) + digits);
 }
 
 /** Adds the international grouping to an E.164 number. */

@@ -114,7 +114,7 @@ test("an event past MAX_EVENT_COUNT is refused", async () => {
 
 test("a change to the events removes the import result", async () => {
   const context = await createTestContext();
-  context.noticeStore.setState({ message: "9 added, 0 skipped" });
+  context.noticeStore.setState({ notice: { message: "9 added, 0 skipped", hasWarning: false } });
   await addEvents(context, [buildDraft()]);
-  expect(context.noticeStore.getState().message).toBeNull();
+  expect(context.noticeStore.getState().notice).toBeNull();
 });

@@ -64,7 +64,7 @@ function Burst(): ReactElement {
   );
 }
 
-/** Outlives the card, which unmounts whenever a search or scrolling hides it. */
+/** Outlives the card, which mounts again in search results and after a filter or scrolling. */
 const playedBurstIds = new Set<string>();
 
 /** One burst from the centre of its parent for each `burstId`, which must also be the key. */

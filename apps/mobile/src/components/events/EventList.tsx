@@ -9,11 +9,12 @@ import type { SelectionStore } from "./selectionStore";
 import type { EventListRef } from "./useListScroll";
 
 const DRAW_DISTANCE = 250;
-// Without a limit, every card that has been in view stays mounted in the pool.
-const MAX_POOLED_ITEM_COUNT = 3;
+// Pooled rows stay mounted, also while search results cover the list.
+const MAX_POOLED_ITEM_COUNT = 6;
 
+/** Cards share the rows' type, since cards that have scrolled away would otherwise fill the pool. */
 function getItemType(item: EventListItem): string {
-  return item.type;
+  return item.type === "header" ? "header" : "occurrence";
 }
 
 type EventListProps = {

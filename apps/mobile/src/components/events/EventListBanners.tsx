@@ -12,17 +12,17 @@ import { ReminderBanner } from "../common/ReminderBanner";
 
 export function EventListBanners(): ReactElement {
   const { noticeStore } = useAppContext();
-  const { message, hasWarning } = useStore(noticeStore);
-  const action = { label: t("dismiss"), onPress: () => noticeStore.setState({ message: null }) };
+  const { notice } = useStore(noticeStore);
+  const action = { label: t("dismiss"), onPress: () => noticeStore.setState({ notice: null }) };
   // The empty view makes the gap precede the first banner, and take no space without one.
   return (
     <View className="gap-2">
       <View />
-      {message !== null && (
+      {notice !== null && (
         <Banner
-          icon={hasWarning ? TriangleAlert : CircleCheck}
-          tone={hasWarning ? "accent" : "success"}
-          message={message}
+          icon={notice.hasWarning ? TriangleAlert : CircleCheck}
+          tone={notice.hasWarning ? "accent" : "success"}
+          message={notice.message}
           action={action}
         />
       )}

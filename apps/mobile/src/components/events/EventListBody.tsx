@@ -31,14 +31,14 @@ type EventListBodyProps = { list: EventListState; selectionStore: SelectionStore
 
 /** The list stays mounted during a search, so clearing the query renders no row. */
 export function EventListBody({ list, selectionStore }: EventListBodyProps): ReactElement {
-  const { filter, isSearching, isSearchActive, matches, items } = list;
+  const { filter, hasQuery, isSearchActive, matches, items } = list;
   const eventCount = useAppData((data) => data.events.length);
-  const listRef = useListScroll(filter.tagId);
+  const listRef = useListScroll(filter.tagId, !hasQuery);
   const hasMatches = matches.length > 0;
   return (
     <KeyboardSafeArea>
       <FadeOnChange changeKey={`${eventCount}/${filter.tagId}`}>
-        <Layer isVisible={hasMatches && !isSearching}>
+        <Layer isVisible={hasMatches && !hasQuery}>
           <EventList
             ref={listRef}
             items={items}
@@ -50,8 +50,9 @@ export function EventListBody({ list, selectionStore }: EventListBodyProps): Rea
         {/* Mounted while the keyboard opens, so that the first keystroke does not pay for it. */}
         {isSearchActive && (
           <Layer
-            isVisible={hasMatches && isSearching}
-            className={isSearching ? "" : "pointer-events-none"}
+            isVisible={hasMatches && hasQuery}
+            // It lies above the list, and must let touches through without a query.
+            className={hasQuery ? "" : "pointer-events-none"}
           >
             <SearchResults list={list} selectionStore={selectionStore} />
           </Layer>

@@ -1,7 +1,15 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useMemo,
+} from "react";
 import { View } from "react-native";
 import { shallow } from "zustand/shallow";
 
+import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents";
 import { buildLeadingItems, buildTrailingItems } from "@candleday/domain/event/splitEventListItems";
 
 import { useDebouncedValue } from "../common/useDebouncedValue";
@@ -11,9 +19,11 @@ import type { SelectionStore } from "./selectionStore";
 import type { EventListState } from "./useEventList";
 import { useListScroll } from "./useListScroll";
 
-/** About as many results as fit above the keyboard. */
-const LEADING_COUNT = 3;
-const TRAILING_DELAY_MS = 50;
+const IMMEDIATE_COUNT = 2;
+/** About one screen of results. */
+const LEADING_COUNT = 7;
+/** Longer than the interval between keys, so that rows out of view do not delay the next one. */
+const TRAILING_DELAY_MS = 300;
 
 // A context updates the list's header without a render of FlashList, which a prop would cause.
 const HeaderContext = createContext<ReactNode>(null);
@@ -22,38 +32,48 @@ function Header(): ReactNode {
   return useContext(HeaderContext);
 }
 
+/** Compares the leading results, and the first trailing one. */
+function hasSameStart(left: EventOccurrence[], right: EventOccurrence[]): boolean {
+  return shallow(left.slice(0, LEADING_COUNT + 1), right.slice(0, LEADING_COUNT + 1));
+}
+
 type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore };
 
 /**
- * Renders the leading results with each keystroke, as the header of a list whose rows are the
- * trailing results. Those follow once the query has been unchanged for `TRAILING_DELAY_MS`.
+ * The leading results are the header of a list whose rows are the trailing ones. A keystroke
+ * renders `IMMEDIATE_COUNT` leading results, and the others in a deferred render, which the next
+ * keystroke can interrupt. FlashList throws in a deferred render, so its rows are debounced instead.
  */
 export function SearchResults({ list, selectionStore }: SearchResultsProps): ReactElement {
   const { filter, searchResults, findResults, nearestEventId } = list;
+  const listRef = useListScroll(`${filter.tagId}/${filter.query}`, list.hasQuery);
+
+  const deferredQuery = useDeferredValue(filter.query);
+  const deferredResults = useMemo(() => findResults(deferredQuery), [findResults, deferredQuery]);
+  const leadingCount = hasSameStart(searchResults, deferredResults)
+    ? LEADING_COUNT
+    : IMMEDIATE_COUNT;
+  const leadingItems = buildLeadingItems(searchResults, nearestEventId, leadingCount);
+
   const debouncedQuery = useDebouncedValue(filter.query, TRAILING_DELAY_MS);
   const debouncedResults = useMemo(
     () => findResults(debouncedQuery),
     [findResults, debouncedQuery],
   );
-  const listRef = useListScroll(`${filter.tagId}/${debouncedQuery}`);
-
-  const leadingItems = buildLeadingItems(searchResults, nearestEventId, LEADING_COUNT);
   const trailingItems = useMemo(
     () => buildTrailingItems(debouncedResults, nearestEventId, LEADING_COUNT),
     [debouncedResults, nearestEventId],
   );
-  const areTrailingItemsStale = !shallow(
-    searchResults.slice(0, LEADING_COUNT + 1),
-    debouncedResults.slice(0, LEADING_COUNT + 1),
-  );
+  const isContinuous =
+    leadingCount === LEADING_COUNT && hasSameStart(searchResults, debouncedResults);
 
   const header = (
     <>
       {leadingItems.map((item) => (
         <EventListCell key={getItemKey(item)} item={item} selectionStore={selectionStore} />
       ))}
-      {/* Moves stale rows out of view, since they may repeat a leading result. */}
-      {areTrailingItemsStale && <View className="h-screen" />}
+      {/* Moves the trailing rows out of view until they continue the leading ones. */}
+      {!isContinuous && <View className="h-screen" />}
     </>
   );
   return (

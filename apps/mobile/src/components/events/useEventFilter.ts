@@ -38,8 +38,8 @@ export function useEventFilter(): EventFilter {
   // Search results and "Nothing found" have no banners, so they would hide an import's notice.
   useEffect(
     () =>
-      noticeStore.subscribe(({ message }) => {
-        if (message !== null) clearFilter();
+      noticeStore.subscribe(({ notice }) => {
+        if (notice !== null) clearFilter();
       }),
     [noticeStore, clearFilter],
   );

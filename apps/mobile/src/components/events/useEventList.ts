@@ -16,9 +16,8 @@ import { type EventFilter, useEventFilter } from "./useEventFilter";
 export type EventListState = {
   filter: EventFilter;
   hasEvents: boolean;
-  /** The query is not blank. */
-  isSearching: boolean;
-  /** The query is not blank, or the search field has focus. */
+  hasQuery: boolean;
+  /** True with a query, and while the search field has focus. */
   isSearchActive: boolean;
   nearestEventId: string | undefined;
   /** The items that pass the tag filter, whatever the query. */
@@ -42,8 +41,8 @@ export function useEventList(): EventListState {
   const today = useToday();
   const filter = useEventFilter();
   const { tagId } = filter;
-  const isSearching = filter.query.trim() !== "";
-  const isSearchActive = isSearching || filter.isSearchFocused;
+  const hasQuery = filter.query.trim() !== "";
+  const isSearchActive = hasQuery || filter.isSearchFocused;
 
   const occurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
   const nearestEventId = occurrences[0]?.event.id;
@@ -54,7 +53,6 @@ export function useEventList(): EventListState {
   );
 
   // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
-
   const searchIndex = useMemo(
     () => (isSearchActive ? buildSearchIndex(occurrences, tags) : []),
     [isSearchActive, occurrences, tags],
@@ -69,12 +67,12 @@ export function useEventList(): EventListState {
   return {
     filter,
     hasEvents: events.length > 0,
-    isSearching,
+    hasQuery,
     isSearchActive,
     nearestEventId,
     items,
     findResults,
     searchResults,
-    matches: isSearching ? searchResults : taggedOccurrences,
+    matches: hasQuery ? searchResults : taggedOccurrences,
   };
 }

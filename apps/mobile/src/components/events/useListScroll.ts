@@ -8,17 +8,25 @@ import { useAppContext } from "../../runtime/useAppContext";
 
 export type EventListRef = RefObject<FlashListRef<EventListItem> | null>;
 
-/** Returns the list's ref, and scrolls to the top for a new `filterKey`, a notice or a tab press. */
-export function useListScroll(filterKey: string | null): EventListRef {
+const EMPTY_REF: EventListRef = { current: null };
+
+/**
+ * Returns the list's ref. The list scrolls to the top for a new `filterKey` or a notice, and while
+ * `isVisible` for a press on the tab.
+ */
+export function useListScroll(filterKey: string | null, isVisible: boolean): EventListRef {
   const { noticeStore } = useAppContext();
   const listRef: EventListRef = useRef(null);
-  useScrollToTop(listRef);
+  useScrollToTop(isVisible ? listRef : EMPTY_REF);
   // biome-ignore lint/correctness/useExhaustiveDependencies: filterKey is the trigger.
-  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop({ animated: false });
+  }, [filterKey]);
   useEffect(
     () =>
-      noticeStore.subscribe(({ message }) => {
-        if (message !== null) listRef.current?.scrollToTop();
+      noticeStore.subscribe(({ notice }) => {
+        if (notice !== null) listRef.current?.scrollToTop();
       }),
     [noticeStore],
   );

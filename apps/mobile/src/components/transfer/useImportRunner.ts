@@ -40,7 +40,7 @@ export function useImportRunner(): ImportRunner {
       try {
         await waitForRender();
         const notice = await write((insertedCount) => setProgress({ insertedCount, totalCount }));
-        noticeStore.setState(notice);
+        noticeStore.setState({ notice });
         setIsCommitted(true);
       } catch (error) {
         setProgress(null);
