@@ -96,6 +96,13 @@ describe("multi-select", () => {
     expect(listTitles(app)).toEqual(["Wedding", "Priya"]);
   });
 
+  test("a row that a search hides leaves the selection", async () => {
+    await renderApp({ events: EVENTS });
+    await longPressEvent(/^Mum/);
+    await typeText(SEARCH_LABEL, "priya");
+    expect(screen.getByText("0 selected")).toBeOnTheScreen();
+  });
+
   test("a row that the filter hides leaves the selection", async () => {
     await renderApp({ events: EVENTS });
     await longPressEvent(/^Mum/);

@@ -40,6 +40,15 @@ test("the keystroke that clears a search renders no row", async () => {
   expect(rowSpy).not.toHaveBeenCalled();
 });
 
+test("a keystroke does not re-render the screen", async () => {
+  const filterBarSpy = jest.spyOn(filterBarModule, "EventFilterBar");
+  await renderApp({ events: generateEvents(100) });
+  fireEvent(screen.getByRole("searchbox"), "focus");
+  filterBarSpy.mockClear();
+  await typeText("Search names, notes and tags", "zoe");
+  expect(filterBarSpy).not.toHaveBeenCalled();
+});
+
 test("ticking a row re-renders that row, and not the other rows or the screen", async () => {
   const rowSpy = jest.spyOn(eventRowModule, "EventRow");
   const filterBarSpy = jest.spyOn(filterBarModule, "EventFilterBar");

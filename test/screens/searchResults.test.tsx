@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { updateEvent } from "../../apps/mobile/src/stores/eventActions";
+import { buildDraft } from "../buildEvent";
 import { answerDialog, flushUpdates, pressControl, renderApp, typeText } from "../renderApp";
 
 const SEARCH_LABEL = "Search names, notes and tags";
@@ -54,6 +56,15 @@ test("deleting a leading result moves the next one up", async () => {
   await pressControl(/^Guest 1/, "checkbox");
   await pressControl("Delete 1 event");
   await answerDialog(app, "Delete");
+  expect(listVisibleTitles()).toEqual(GUEST_TITLES.slice(1));
+});
+
+test("an edit that ends a match removes the result", async () => {
+  const app = await renderApp({ events: EVENTS });
+  await typeText(SEARCH_LABEL, "guest");
+  const { id } = app.getData().events.find(({ title }) => title === "Guest 1");
+  await act(() => updateEvent(app.context, id, buildDraft({ title: "Host" })));
+  await flushUpdates();
   expect(listVisibleTitles()).toEqual(GUEST_TITLES.slice(1));
 });
 

@@ -35,3 +35,11 @@ test.each([
   );
   expect(searchEvents(index, query).map(({ event }) => event.title)).toEqual(expectedTitles);
 });
+
+test("a limit keeps the first matches", () => {
+  const index = buildSearchIndex(
+    listUpcomingEvents(EVENTS, { year: 2027, month: 1, day: 1 }),
+    TAGS,
+  );
+  expect(searchEvents(index, "e", 2)).toEqual(searchEvents(index, "e").slice(0, 2));
+});

@@ -18,11 +18,19 @@ export function buildSearchIndex(
   });
 }
 
-/** Returns the occurrences that contain every word of `query`, in any order. */
-export function searchEvents(index: SearchIndex, query: string): EventOccurrence[] {
-  let matches = index;
-  for (const word of listSearchWords(query)) {
-    matches = matches.filter(({ text }) => text.includes(word));
+/** Returns the first `limit` occurrences that contain every word of `query`, in any order. */
+export function searchEvents(
+  index: SearchIndex,
+  query: string,
+  limit: number = Number.POSITIVE_INFINITY,
+): EventOccurrence[] {
+  const [firstWord = "", ...otherWords] = listSearchWords(query);
+  const matches: EventOccurrence[] = [];
+  for (const { occurrence, text } of index) {
+    // The first word is tested apart, since a callback for each entry would double the time.
+    if (!text.includes(firstWord) || !otherWords.every((word) => text.includes(word))) continue;
+    matches.push(occurrence);
+    if (matches.length === limit) break;
   }
-  return matches.map(({ occurrence }) => occurrence);
+  return matches;
 }

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
-import { useAppData } from "../../runtime/useAppContext";
-import { FadeOnChange } from "../common/FadeOnChange";
-import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
 import { EventList } from "./EventList";
 import { EventListBanners } from "./EventListBanners";
 import { NoMatchesState } from "./EventListEmptyStates";
@@ -31,34 +29,30 @@ type EventListBodyProps = { list: EventListState; selectionStore: SelectionStore
 
 /** The list stays mounted during a search, so clearing the query renders no row. */
 export function EventListBody({ list, selectionStore }: EventListBodyProps): ReactElement {
-  const { filter, hasQuery, isSearchActive, matches, items } = list;
-  const eventCount = useAppData((data) => data.events.length);
+  const { filter, isSearchActive, items, findResults } = list;
+  const hasQuery = useStore(filter.queryStore, (query) => query.trim() !== "");
+  const hasResults = useStore(filter.queryStore, (query) => findResults(query, 1).length > 0);
   const listRef = useListScroll(filter.tagId, !hasQuery);
-  const hasMatches = matches.length > 0;
+  const isEmpty = hasQuery ? !hasResults : items.length === 0;
   return (
-    <KeyboardSafeArea>
-      <FadeOnChange changeKey={`${eventCount}/${filter.tagId}`}>
-        <Layer isVisible={hasMatches && !hasQuery}>
-          <EventList
-            ref={listRef}
-            items={items}
-            selectionStore={selectionStore}
-            Header={EventListBanners}
-            isPrerendering={!isSearchActive}
-          />
+    <>
+      <Layer isVisible={!hasQuery && !isEmpty}>
+        <EventList
+          ref={listRef}
+          items={items}
+          selectionStore={selectionStore}
+          Header={EventListBanners}
+          isPrerendering={!isSearchActive}
+        />
+      </Layer>
+      {/* Mounted while the keyboard opens, so that the first keystroke does not pay for it. */}
+      {isSearchActive && (
+        // It lies above the list, so it must let touches through while it is hidden.
+        <Layer isVisible={hasResults} className={hasQuery ? "" : "pointer-events-none"}>
+          <SearchResults list={list} selectionStore={selectionStore} />
         </Layer>
-        {/* Mounted while the keyboard opens, so that the first keystroke does not pay for it. */}
-        {isSearchActive && (
-          <Layer
-            isVisible={hasMatches && hasQuery}
-            // It lies above the list, and must let touches through without a query.
-            className={hasQuery ? "" : "pointer-events-none"}
-          >
-            <SearchResults list={list} selectionStore={selectionStore} />
-          </Layer>
-        )}
-        {!hasMatches && <NoMatchesState onClear={filter.clearFilter} />}
-      </FadeOnChange>
-    </KeyboardSafeArea>
+      )}
+      {isEmpty && <NoMatchesState onClear={filter.clearFilter} />}
+    </>
   );
 }

@@ -11,7 +11,7 @@ import type { SelectionStore } from "./selectionStore";
 
 type EventListHeaderProps = { hasEvents: boolean; selectionStore: SelectionStore };
 
-// Memoized, so that typing in the search field does not re-render it.
+// Memoized, so that focusing the search field does not re-render it.
 export const EventListHeader = memo(function EventListHeader({
   hasEvents,
   selectionStore,

@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 
+import { useAppData } from "../../runtime/useAppContext";
+import { FadeOnChange } from "../common/FadeOnChange";
 import { HeaderlessScreen } from "../common/HeaderlessScreen";
+import { KeyboardSafeArea } from "../common/KeyboardSafeArea";
 import { EventFilterBar } from "./EventFilterBar";
 import { EventListBody } from "./EventListBody";
 import { NoEventsState } from "./EventListEmptyStates";
@@ -11,8 +14,9 @@ import { useEventSelection } from "./useEventSelection";
 
 export function EventListScreen(): ReactElement {
   const list = useEventList();
-  const { filter, hasEvents, matches } = list;
-  const { selectionStore, isSelecting } = useEventSelection(matches);
+  const { filter, hasEvents } = list;
+  const eventCount = useAppData((data) => data.events.length);
+  const { selectionStore, isSelecting, matches } = useEventSelection(list);
   const { exitSelection } = selectionStore.getState();
 
   return (
@@ -23,7 +27,13 @@ export function EventListScreen(): ReactElement {
         <EventListHeader hasEvents={hasEvents} selectionStore={selectionStore} />
       )}
       {hasEvents ? <EventFilterBar filter={filter} /> : <NoEventsState />}
-      {hasEvents && <EventListBody list={list} selectionStore={selectionStore} />}
+      {hasEvents && (
+        <KeyboardSafeArea>
+          <FadeOnChange changeKey={`${eventCount}/${filter.tagId}`}>
+            <EventListBody list={list} selectionStore={selectionStore} />
+          </FadeOnChange>
+        </KeyboardSafeArea>
+      )}
       {isSelecting && <SelectionFooter selectionStore={selectionStore} onDeleted={exitSelection} />}
     </HeaderlessScreen>
   );

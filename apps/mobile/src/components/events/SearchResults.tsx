@@ -7,9 +7,9 @@ import {
   useMemo,
 } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { shallow } from "zustand/shallow";
 
-import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents";
 import { buildLeadingItems, buildTrailingItems } from "@candleday/domain/event/splitEventListItems";
 
 import { useDebouncedValue } from "../common/useDebouncedValue";
@@ -32,11 +32,6 @@ function Header(): ReactNode {
   return useContext(HeaderContext);
 }
 
-/** Compares the leading results, and the first trailing one. */
-function hasSameStart(left: EventOccurrence[], right: EventOccurrence[]): boolean {
-  return shallow(left.slice(0, LEADING_COUNT + 1), right.slice(0, LEADING_COUNT + 1));
-}
-
 type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore };
 
 /**
@@ -45,27 +40,25 @@ type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore
  * keystroke can interrupt. FlashList throws in a deferred render, so its rows are debounced instead.
  */
 export function SearchResults({ list, selectionStore }: SearchResultsProps): ReactElement {
-  const { filter, searchResults, findResults, nearestEventId } = list;
-  const listRef = useListScroll(`${filter.tagId}/${filter.query}`, list.hasQuery);
+  const { filter, findResults, nearestEventId } = list;
+  const query = useStore(filter.queryStore);
+  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedValue(query, TRAILING_DELAY_MS);
+  const listRef = useListScroll(`${filter.tagId}/${query}`, true);
 
-  const deferredQuery = useDeferredValue(filter.query);
-  const deferredResults = useMemo(() => findResults(deferredQuery), [findResults, deferredQuery]);
-  const leadingCount = hasSameStart(searchResults, deferredResults)
-    ? LEADING_COUNT
-    : IMMEDIATE_COUNT;
-  const leadingItems = buildLeadingItems(searchResults, nearestEventId, leadingCount);
+  // One more than is shown, because the layout of the last leading result depends on it.
+  const firstResults = findResults(query, LEADING_COUNT + 1);
+  const hasSameFirstResults = (previousQuery: string): boolean =>
+    previousQuery === query || shallow(firstResults, findResults(previousQuery, LEADING_COUNT + 1));
+  const isLeadingComplete = hasSameFirstResults(deferredQuery);
+  const isContinuous = isLeadingComplete && hasSameFirstResults(debouncedQuery);
 
-  const debouncedQuery = useDebouncedValue(filter.query, TRAILING_DELAY_MS);
-  const debouncedResults = useMemo(
-    () => findResults(debouncedQuery),
-    [findResults, debouncedQuery],
-  );
+  const leadingCount = isLeadingComplete ? LEADING_COUNT : IMMEDIATE_COUNT;
+  const leadingItems = buildLeadingItems(firstResults, nearestEventId, leadingCount);
   const trailingItems = useMemo(
-    () => buildTrailingItems(debouncedResults, nearestEventId, LEADING_COUNT),
-    [debouncedResults, nearestEventId],
+    () => buildTrailingItems(findResults(debouncedQuery), nearestEventId, LEADING_COUNT),
+    [findResults, debouncedQuery, nearestEventId],
   );
-  const isContinuous =
-    leadingCount === LEADING_COUNT && hasSameStart(searchResults, debouncedResults);
 
   const header = (
     <>

@@ -8,7 +8,7 @@ import { Chip } from "../common/Chip";
 
 type TagFilterProps = { tagId: string | null; onChange: (tagId: string | null) => void };
 
-// Memoized, so that typing in the search field does not re-render the chips.
+// Memoized, so that focusing the search field does not re-render the chips.
 export const TagFilter = memo(function TagFilter({
   tagId,
   onChange,

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useState } from "react";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { useAppContext, useAppData } from "../../runtime/useAppContext";
 
 export type EventFilter = {
-  query: string;
+  /** A store, so that a keystroke re-renders only the search field and the results. */
+  queryStore: StoreApi<string>;
   tagId: string | null;
   isSearchFocused: boolean;
-  setQuery: (query: string) => void;
   setTagId: (tagId: string | null) => void;
   setIsSearchFocused: (isFocused: boolean) => void;
   clearFilter: () => void;
@@ -14,26 +15,27 @@ export type EventFilter = {
 
 /** Holds the search query and the selected tag of the Events screen. */
 export function useEventFilter(): EventFilter {
-  const { noticeStore } = useAppContext();
-  const eventCount = useAppData((data) => data.events.length);
+  const { dataStore, noticeStore } = useAppContext();
   const tags = useAppData((data) => data.tags);
-  const [query, setQuery] = useState("");
+  const [queryStore] = useState(() => createStore(() => ""));
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [chosenTagId, setTagId] = useState<string | null>(null);
   // The chosen tag can be deleted in Settings while this screen stays mounted.
   const tagId = tags.some(({ id }) => id === chosenTagId) ? chosenTagId : null;
 
   const clearFilter = useCallback(() => {
-    setQuery("");
+    queryStore.setState("");
     setTagId(null);
-  }, []);
+  }, [queryStore]);
 
   // A filter must not hide events that the user has just added or imported.
-  const [knownEventCount, setKnownEventCount] = useState(eventCount);
-  if (eventCount !== knownEventCount) {
-    setKnownEventCount(eventCount);
-    if (eventCount > knownEventCount) clearFilter();
-  }
+  useEffect(
+    () =>
+      dataStore.subscribe(({ events }, previousData) => {
+        if (events.length > previousData.events.length) clearFilter();
+      }),
+    [dataStore, clearFilter],
+  );
 
   // Search results and "Nothing found" have no banners, so they would hide an import's notice.
   useEffect(
@@ -44,5 +46,5 @@ export function useEventFilter(): EventFilter {
     [noticeStore, clearFilter],
   );
 
-  return { query, tagId, isSearchFocused, setQuery, setTagId, setIsSearchFocused, clearFilter };
+  return { queryStore, tagId, isSearchFocused, setTagId, setIsSearchFocused, clearFilter };
 }

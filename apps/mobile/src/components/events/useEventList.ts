@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from "react";
+import { useStore } from "zustand";
 
 import {
   buildEventListItems,
@@ -16,40 +17,37 @@ import { type EventFilter, useEventFilter } from "./useEventFilter";
 export type EventListState = {
   filter: EventFilter;
   hasEvents: boolean;
-  hasQuery: boolean;
-  /** True with a query, and while the search field has focus. */
+  /** True while the search field has focus or a query. */
   isSearchActive: boolean;
   nearestEventId: string | undefined;
-  /** The items that pass the tag filter, whatever the query. */
+  /** The occurrences that pass the tag filter, whatever the query. */
+  occurrences: EventOccurrence[];
+  /** The layout of `occurrences`. */
   items: EventListItem[];
-  /** Returns the occurrences that match `query` and the tag filter; none for a blank `query`. */
-  findResults: (query: string) => EventOccurrence[];
-  /** The result of `findResults` for the current query. */
-  searchResults: EventOccurrence[];
-  /** The occurrences that the screen lists. */
-  matches: EventOccurrence[];
+  /** Returns at most `limit` of `occurrences` that match `query`, and none for a blank one. */
+  findResults: (query: string, limit?: number) => EventOccurrence[];
 };
-
-function filterByTag(occurrences: EventOccurrence[], tagId: string | null): EventOccurrence[] {
-  if (tagId === null) return occurrences;
-  return occurrences.filter(({ event }) => event.tagIds.includes(tagId));
-}
 
 export function useEventList(): EventListState {
   const events = useAppData((data) => data.events);
   const tags = useAppData((data) => data.tags);
   const today = useToday();
   const filter = useEventFilter();
-  const { tagId } = filter;
-  const hasQuery = filter.query.trim() !== "";
-  const isSearchActive = hasQuery || filter.isSearchFocused;
+  const { queryStore, tagId, isSearchFocused } = filter;
+  const isSearchActive = useStore(queryStore, (query) => isSearchFocused || query !== "");
 
-  const occurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
-  const nearestEventId = occurrences[0]?.event.id;
-  const taggedOccurrences = useMemo(() => filterByTag(occurrences, tagId), [occurrences, tagId]);
+  const allOccurrences = useMemo(() => listUpcomingEvents(events, today), [events, today]);
+  const nearestEventId = allOccurrences[0]?.event.id;
+  const occurrences = useMemo(
+    () =>
+      tagId === null
+        ? allOccurrences
+        : allOccurrences.filter(({ event }) => event.tagIds.includes(tagId)),
+    [allOccurrences, tagId],
+  );
   const items = useMemo(
-    () => buildEventListItems(taggedOccurrences, nearestEventId),
-    [taggedOccurrences, nearestEventId],
+    () => buildEventListItems(occurrences, nearestEventId),
+    [occurrences, nearestEventId],
   );
 
   // Built while the keyboard opens, so that neither start-up nor the first keystroke pays for it.
@@ -58,21 +56,11 @@ export function useEventList(): EventListState {
     [isSearchActive, occurrences, tags],
   );
   const findResults = useCallback(
-    (query: string) =>
-      query.trim() === "" ? [] : filterByTag(searchEvents(searchIndex, query), tagId),
-    [searchIndex, tagId],
+    (query: string, limit?: number) =>
+      query.trim() === "" ? [] : searchEvents(searchIndex, query, limit),
+    [searchIndex],
   );
-  const searchResults = useMemo(() => findResults(filter.query), [findResults, filter.query]);
 
-  return {
-    filter,
-    hasEvents: events.length > 0,
-    hasQuery,
-    isSearchActive,
-    nearestEventId,
-    items,
-    findResults,
-    searchResults,
-    matches: hasQuery ? searchResults : taggedOccurrences,
-  };
+  const hasEvents = events.length > 0;
+  return { filter, hasEvents, isSearchActive, nearestEventId, occurrences, items, findResults };
 }

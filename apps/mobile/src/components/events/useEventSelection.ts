@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { useStore } from "zustand";
 
@@ -7,16 +7,30 @@ import type { EventOccurrence } from "@candleday/domain/event/listUpcomingEvents
 
 import { useTabBarStyle } from "../../navigation/useTabBarStyle";
 import { createSelectionStore, type SelectionStore } from "./selectionStore";
+import type { EventListState } from "./useEventList";
 
-/** Holds multi-select for the rows in `matches`. */
-export function useEventSelection(matches: readonly EventOccurrence[]): {
+type EventSelection = {
   selectionStore: SelectionStore;
   isSelecting: boolean;
-} {
+  /** During multi-select, the occurrences that pass the search and the tag filter. */
+  matches: EventOccurrence[];
+};
+
+export function useEventSelection({
+  filter,
+  occurrences,
+  findResults,
+}: EventListState): EventSelection {
   const navigation = useNavigation();
   const tabBarStyle = useTabBarStyle();
   const [selectionStore] = useState(createSelectionStore);
   const isSelecting = useStore(selectionStore, (state) => state.isSelecting);
+  // Outside multi-select, a keystroke must not re-render the screen.
+  const query = useStore(filter.queryStore, (text) => (isSelecting ? text.trim() : ""));
+  const matches = useMemo(
+    () => (query === "" ? occurrences : findResults(query)),
+    [query, occurrences, findResults],
+  );
 
   // Delete must never remove an event that the search or filter hides.
   useEffect(() => {
@@ -38,5 +52,5 @@ export function useEventSelection(matches: readonly EventOccurrence[]): {
     return () => subscription.remove();
   }, [isSelecting, selectionStore]);
 
-  return { selectionStore, isSelecting };
+  return { selectionStore, isSelecting, matches };
 }
