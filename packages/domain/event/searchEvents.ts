@@ -18,6 +18,10 @@ export function buildSearchIndex(
   });
 }
 
+function containsAll(text: string, words: readonly string[]): boolean {
+  return words.length === 0 || words.every((word) => text.includes(word));
+}
+
 /** Returns the first `limit` occurrences that contain every word of `query`, in any order. */
 export function searchEvents(
   index: SearchIndex,
@@ -26,11 +30,10 @@ export function searchEvents(
 ): EventOccurrence[] {
   const [firstWord = "", ...otherWords] = listSearchWords(query);
   const matches: EventOccurrence[] = [];
-  for (const { occurrence, text } of index) {
-    // The first word is tested apart, since a callback for each entry would double the time.
-    if (!text.includes(firstWord) || !otherWords.every((word) => text.includes(word))) continue;
-    matches.push(occurrence);
-    if (matches.length === limit) break;
-  }
+  // `some` stops at the limit. The first word is tested apart, which halves the time without a JIT.
+  index.some(({ occurrence, text }) => {
+    if (text.includes(firstWord) && containsAll(text, otherWords)) matches.push(occurrence);
+    return matches.length === limit;
+  });
   return matches;
 }

@@ -41,8 +41,10 @@ type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore
  */
 export function SearchResults({ list, selectionStore }: SearchResultsProps): ReactElement {
   const { filter, findResults, nearestEventId } = list;
-  const query = useStore(filter.queryStore);
-  const deferredQuery = useDeferredValue(query);
+  const typedQuery = useStore(filter.queryStore);
+  const deferredQuery = useDeferredValue(typedQuery);
+  // A blank query hides the results, so removing them can wait for the deferred render.
+  const query = typedQuery.trim() === "" ? deferredQuery : typedQuery;
   const debouncedQuery = useDebouncedValue(query, TRAILING_DELAY_MS);
   const listRef = useListScroll(`${filter.tagId}/${query}`, true);
 
