@@ -56,11 +56,25 @@ test("a new query scrolls the results to the top", async () => {
   expect((await listVisibleLabels())[0]).toBe(expectedLabel);
 });
 
+test("a scroll during the debounce ends at the top of the new results", async () => {
+  const { page } = phone;
+  await searchEvents("marsh");
+  const expectedLabels = await listVisibleLabels();
+  await searchEvents("a");
+  await page.clock.install();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  await fillField(page, SEARCH_LABEL, "marsh");
+  await scrollScreen(page, 3000);
+  await page.clock.resume();
+  await waitForTrailingResults();
+  expect(await listVisibleLabels()).toEqual(expectedLabels);
+});
+
 test("rows of the previous query are out of view until the trailing results render", async () => {
   const { page } = phone;
   await searchEvents("marsh");
   await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
   await fillField(page, SEARCH_LABEL, "marsh 1923");
   const labels = await listVisibleLabels();
   await page.clock.resume();

@@ -59,6 +59,15 @@ test("deleting a leading result moves the next one up", async () => {
   expect(listVisibleTitles()).toEqual(GUEST_TITLES.slice(1));
 });
 
+test("a result of the previous query cannot be selected during the debounce", async () => {
+  await renderApp({ events: EVENTS });
+  await pressControl("Select events");
+  await typeText(SEARCH_LABEL, "guest");
+  await typeText(SEARCH_LABEL, "guest 1");
+  await pressControl(/^Guest 9/, "checkbox");
+  expect(screen.getByText("0 selected")).toBeOnTheScreen();
+});
+
 test("an edit that ends a match removes the result", async () => {
   const app = await renderApp({ events: EVENTS });
   await typeText(SEARCH_LABEL, "guest");

@@ -22,7 +22,7 @@ function containsAll(text: string, words: readonly string[]): boolean {
   return words.length === 0 || words.every((word) => text.includes(word));
 }
 
-/** Returns the first `limit` occurrences that contain every word of `query`, in any order. */
+/** Returns the first `limit` (1 or more) occurrences that contain every word of `query`. */
 export function searchEvents(
   index: SearchIndex,
   query: string,

@@ -26,7 +26,7 @@ type EventListProps = {
   isPrerendering: boolean;
 };
 
-// Memoized, so that typing in the search field does not re-render it.
+// Memoized with stable props, which keeps FlashList out of deferred renders, where it throws.
 export const EventList = memo(function EventList({
   items,
   selectionStore,

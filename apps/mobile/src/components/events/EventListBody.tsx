@@ -47,7 +47,7 @@ export function EventListBody({ list, selectionStore }: EventListBodyProps): Rea
       </Layer>
       {/* Mounted while the keyboard opens, so that the first keystroke does not pay for it. */}
       {isSearchActive && (
-        // It lies above the list, so it must let touches through while it is hidden.
+        // It lies above the list, so it must let touches through without a query.
         <Layer isVisible={hasResults} className={hasQuery ? "" : "pointer-events-none"}>
           <SearchResults list={list} selectionStore={selectionStore} />
         </Layer>

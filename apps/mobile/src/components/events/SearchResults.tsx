@@ -4,6 +4,7 @@ import {
   type ReactNode,
   useContext,
   useDeferredValue,
+  useEffect,
   useMemo,
 } from "react";
 import { View } from "react-native";
@@ -41,17 +42,27 @@ type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore
  */
 export function SearchResults({ list, selectionStore }: SearchResultsProps): ReactElement {
   const { filter, findResults, nearestEventId } = list;
-  const typedQuery = useStore(filter.queryStore);
-  const deferredQuery = useDeferredValue(typedQuery);
+  const query = useStore(filter.queryStore);
+  const hasQuery = query.trim() !== "";
+  const deferredQuery = useDeferredValue(query);
   // A blank query hides the results, so removing them can wait for the deferred render.
-  const query = typedQuery.trim() === "" ? deferredQuery : typedQuery;
-  const debouncedQuery = useDebouncedValue(query, TRAILING_DELAY_MS);
-  const listRef = useListScroll(`${filter.tagId}/${query}`, true);
+  const renderedQuery = hasQuery ? query : deferredQuery;
+  const debouncedQuery = useDebouncedValue(renderedQuery, TRAILING_DELAY_MS);
+
+  // The debounce resizes the header, after which FlashList's rows are right only at the top.
+  const listRef = useListScroll(`${filter.tagId}/${debouncedQuery}`, hasQuery);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: renderedQuery is the trigger.
+  useEffect(() => {
+    const flashList = listRef.current;
+    if (flashList && flashList.getAbsoluteLastScrollOffset() > 0)
+      flashList.scrollToTop({ animated: false });
+  }, [renderedQuery]);
 
   // One more than is shown, because the layout of the last leading result depends on it.
-  const firstResults = findResults(query, LEADING_COUNT + 1);
+  const firstResults = findResults(renderedQuery, LEADING_COUNT + 1);
   const hasSameFirstResults = (previousQuery: string): boolean =>
-    previousQuery === query || shallow(firstResults, findResults(previousQuery, LEADING_COUNT + 1));
+    previousQuery === renderedQuery ||
+    shallow(firstResults, findResults(previousQuery, LEADING_COUNT + 1));
   const isLeadingComplete = hasSameFirstResults(deferredQuery);
   const isContinuous = isLeadingComplete && hasSameFirstResults(debouncedQuery);
 

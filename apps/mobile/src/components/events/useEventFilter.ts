@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { useAppContext, useAppData } from "../../runtime/useAppContext";
 
 export type EventFilter = {
-  /** A store, so that a keystroke re-renders only the search field and the results. */
+  /** A store, so that a keystroke re-renders only the components that read the query. */
   queryStore: StoreApi<string>;
   tagId: string | null;
   isSearchFocused: boolean;

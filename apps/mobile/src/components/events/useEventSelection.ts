@@ -34,9 +34,15 @@ export function useEventSelection({
 
   // Delete must never remove an event that the search or filter hides.
   useEffect(() => {
-    const { selectedIds, selectEvents } = selectionStore.getState();
-    if (selectedIds.size === 0) return;
-    selectEvents(matches.map(({ event }) => event.id).filter((id) => selectedIds.has(id)));
+    function deselectHiddenEvents(): void {
+      const { selectedIds, selectEvents } = selectionStore.getState();
+      if (selectedIds.size === 0) return;
+      const visibleIds = matches.map(({ event }) => event.id).filter((id) => selectedIds.has(id));
+      if (visibleIds.length < selectedIds.size) selectEvents(visibleIds);
+    }
+    deselectHiddenEvents();
+    // A result of the previous query can be ticked until the debounce removes it.
+    return selectionStore.subscribe(deselectHiddenEvents);
   }, [matches, selectionStore]);
 
   useLayoutEffect(() => {

@@ -19,10 +19,7 @@ export function useListScroll(filterKey: string | null, isVisible: boolean): Eve
   const listRef: EventListRef = useRef(null);
   useScrollToTop(isVisible ? listRef : EMPTY_REF);
   // biome-ignore lint/correctness/useExhaustiveDependencies: filterKey is the trigger.
-  useEffect(() => {
-    const list = listRef.current;
-    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop({ animated: false });
-  }, [filterKey]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
   useEffect(
     () =>
       noticeStore.subscribe(({ notice }) => {
