@@ -51,6 +51,7 @@ export function SearchResults({ list, selectionStore }: SearchResultsProps): Rea
 
   // The debounce resizes the header, after which FlashList's rows are right only at the top.
   const listRef = useListScroll(`${filter.tagId}/${debouncedQuery}`, hasQuery);
+  // Scrolled results must not wait for the debounce. At the top, the call would only force a layout.
   // biome-ignore lint/correctness/useExhaustiveDependencies: renderedQuery is the trigger.
   useEffect(() => {
     const flashList = listRef.current;
