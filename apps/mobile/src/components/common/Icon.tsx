@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
 import type { ColorToken } from "../../theme/colors";
 import { useTheme } from "../../theme/ThemeProvider";
@@ -14,9 +13,5 @@ export const Icon = memo(function Icon({
   size = 20,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
-    </View>
-  );
+  return <Glyph aria-hidden color={colors[color]} size={size} />;
 });

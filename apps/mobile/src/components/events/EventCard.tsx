@@ -86,40 +86,34 @@ export function EventCard(props: EventCardProps): ReactElement {
   const confetti = hasConfetti && <Confetti key={burstId} burstId={burstId} />;
 
   return (
-    <View className={`mt-2 overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"}`}>
+    <View
+      className={`mt-2 overflow-hidden rounded-hero ${isToday ? "bg-todayMiddle" : "bg-card"} ${hasIconButton ? "flex-row items-center" : ""}`}
+    >
       {isToday && <TodayGradient />}
-      <View className="flex-row items-center">
-        <Touchable
-          {...getOccurrenceControlProps(props, tags)}
-          className={`flex-1 flex-row items-center gap-3 px-4 ${isCompact ? "py-3" : "py-4"}`}
-        >
-          {isChecked !== undefined && (
-            <SelectionMark isChecked={isChecked} color={isToday ? "onToday" : undefined} />
-          )}
-          {!isStacked && (
-            <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />
-          )}
-          <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />
-          {!isToday && !isStacked && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
-          {canGreet && !isCompact && !isStacked && (
-            <View className="size-11 items-center justify-center">
-              {confetti}
-              <Icon icon={PartyPopper} color="onToday" size={28} />
-            </View>
-          )}
-        </Touchable>
-        {hasIconButton && (
-          <View className="mr-4">
+
+      <Touchable
+        {...getOccurrenceControlProps(props, tags)}
+        className={`flex-row items-center gap-3 px-4 ${isCompact ? "py-3" : "py-4"} ${hasIconButton ? "flex-1" : ""}`}
+      >
+        {isChecked !== undefined && (
+          <SelectionMark isChecked={isChecked} color={isToday ? "onToday" : undefined} />
+        )}
+        {!isStacked && <Avatar event={event} size={isCompact ? 44 : 52} isOnTodayCard={isToday} />}
+        <CardText occurrence={occurrence} tags={tags} isCompact={isCompact || isStacked} />
+        {!isToday && !isStacked && <Countdown daysLeft={occurrence.daysLeft} isVertical />}
+        {canGreet && !isCompact && !isStacked && (
+          <View className="size-11 items-center justify-center">
             {confetti}
-            <IconButton
-              label={greetingLabel}
-              icon={Send}
-              variant="today"
-              onPress={onSendGreeting}
-            />
+            <Icon icon={PartyPopper} color="onToday" size={28} />
           </View>
         )}
-      </View>
+      </Touchable>
+      {hasIconButton && (
+        <View className="mr-4">
+          {confetti}
+          <IconButton label={greetingLabel} icon={Send} variant="today" onPress={onSendGreeting} />
+        </View>
+      )}
       {canGreet && !hasIconButton && (
         <View className="px-4 pb-4">
           <Button

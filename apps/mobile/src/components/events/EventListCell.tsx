@@ -25,14 +25,18 @@ function formatSectionTitle(month: CalendarMonth | null, currentYear: number): s
   return month.year === currentYear ? name : `${name} ${month.year}`;
 }
 
-function SectionHeaderItem({ month }: { month: CalendarMonth | null }): ReactElement {
+const SectionHeaderItem = memo(function SectionHeaderItem({
+  month,
+}: {
+  month: CalendarMonth | null;
+}): ReactElement {
   const today = useToday();
   return (
     <View className="pb-2 pt-4">
       <SectionTitle title={formatSectionTitle(month, today.year)} />
     </View>
   );
-}
+});
 
 type OccurrenceItemProps = Exclude<EventListItem, { type: "header" }> & {
   selectionStore: SelectionStore;
