@@ -40,6 +40,17 @@ test("the keystroke that clears a search renders no row", async () => {
   expect(rowSpy).not.toHaveBeenCalled();
 });
 
+test("a narrower query does not re-render the rows that stay", async () => {
+  const rowSpy = jest.spyOn(eventRowModule, "EventRow");
+  const titles = ["Mabel", "Maja", "Mara", "Marek", "Maria", "Marta", "Max"];
+  await renderApp({ events: titles.map((title, index) => ({ title, day: index + 1, month: 5 })) });
+  await typeText("Search names, notes and tags", "ma");
+  rowSpy.mockClear();
+  await typeText("Search names, notes and tags", "mar");
+  const renderedTitles = rowSpy.mock.calls.map(([props]) => props.occurrence.event.title);
+  expect(renderedTitles).not.toContain("Maria");
+});
+
 test("a keystroke does not re-render the screen", async () => {
   const filterBarSpy = jest.spyOn(filterBarModule, "EventFilterBar");
   await renderApp({ events: generateEvents(100) });

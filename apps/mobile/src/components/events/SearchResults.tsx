@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { shallow } from "zustand/shallow";
 
+import { countLeadingResults, LEADING_COUNT } from "@candleday/domain/event/countLeadingResults";
 import { buildLeadingItems, buildTrailingItems } from "@candleday/domain/event/splitEventListItems";
 
 import { useDebouncedValue } from "../common/useDebouncedValue";
@@ -20,9 +21,6 @@ import type { SelectionStore } from "./selectionStore";
 import type { EventListState } from "./useEventList";
 import { useListScroll } from "./useListScroll";
 
-const IMMEDIATE_COUNT = 2;
-/** About one screen of results. */
-const LEADING_COUNT = 7;
 /** Longer than the interval between keys, so that rows out of view do not delay the next one. */
 const TRAILING_DELAY_MS = 300;
 
@@ -37,7 +35,7 @@ type SearchResultsProps = { list: EventListState; selectionStore: SelectionStore
 
 /**
  * The leading results are the header of a list whose rows are the trailing ones. A keystroke
- * renders `IMMEDIATE_COUNT` leading results, and the others in a deferred render, which the next
+ * renders `countLeadingResults` of them, and the others in a deferred render, which the next
  * keystroke can interrupt. FlashList throws in a deferred render, so its rows are debounced instead.
  */
 export function SearchResults({ list, selectionStore }: SearchResultsProps): ReactElement {
@@ -60,19 +58,28 @@ export function SearchResults({ list, selectionStore }: SearchResultsProps): Rea
   }, [renderedQuery]);
 
   // One more than is shown, because the layout of the last leading result depends on it.
-  const firstResults = findResults(renderedQuery, LEADING_COUNT + 1);
-  const hasSameFirstResults = (previousQuery: string): boolean =>
-    previousQuery === renderedQuery ||
-    shallow(firstResults, findResults(previousQuery, LEADING_COUNT + 1));
-  const isLeadingComplete = hasSameFirstResults(deferredQuery);
-  const isContinuous = isLeadingComplete && hasSameFirstResults(debouncedQuery);
+  const firstResults = useMemo(
+    () => findResults(renderedQuery, LEADING_COUNT + 1),
+    [findResults, renderedQuery],
+  );
+  const mountedResults = useMemo(
+    () => findResults(deferredQuery, LEADING_COUNT),
+    [findResults, deferredQuery],
+  );
+  const debouncedResults = useMemo(
+    () => findResults(debouncedQuery),
+    [findResults, debouncedQuery],
+  );
 
-  const leadingCount = isLeadingComplete ? LEADING_COUNT : IMMEDIATE_COUNT;
+  const leadingCount = countLeadingResults(firstResults, mountedResults);
   const leadingItems = buildLeadingItems(firstResults, nearestEventId, leadingCount);
   const trailingItems = useMemo(
-    () => buildTrailingItems(findResults(debouncedQuery), nearestEventId, LEADING_COUNT),
-    [findResults, debouncedQuery, nearestEventId],
+    () => buildTrailingItems(debouncedResults, nearestEventId, LEADING_COUNT),
+    [debouncedResults, nearestEventId],
   );
+  const isContinuous =
+    leadingCount === LEADING_COUNT &&
+    shallow(firstResults, debouncedResults.slice(0, LEADING_COUNT + 1));
 
   const header = (
     <>
