@@ -69,7 +69,6 @@ export function CalendarScreen(): ReactElement {
       <FlashList
         {...LIST_PROPS}
         data={occurrences}
-        keyExtractor={({ event }) => event.id}
         ListHeaderComponent={
           <View className="gap-4 pb-2">
             <MonthCard

@@ -31,7 +31,7 @@ type ContactListProps = {
   onRequestMoreAccess: () => void;
 };
 
-function getItemKey({ birthday }: ContactItem): string {
+function getContactId({ birthday }: ContactItem): string {
   return birthday.contactId;
 }
 
@@ -63,7 +63,7 @@ export function ContactList({
   const hasDeselectedItem = items.some(({ status }) => status === "deselected");
   const selectAllButton = {
     label: hasDeselectedItem ? t("selectAll") : t("deselectAll"),
-    onPress: () => setSelected(items.map(getItemKey), hasDeselectedItem),
+    onPress: () => setSelected(items.map(getContactId), hasDeselectedItem),
   };
   useHeaderButton(
     "headerRight",
@@ -95,7 +95,6 @@ export function ContactList({
       <FlashList
         {...LIST_PROPS}
         data={items}
-        keyExtractor={getItemKey}
         renderItem={({ item, index }) => (
           <ContactRow
             {...item}

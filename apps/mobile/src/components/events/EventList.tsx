@@ -4,7 +4,7 @@ import { type ComponentType, memo, type ReactElement, useCallback } from "react"
 import type { EventListItem } from "@candleday/domain/event/buildEventListItems";
 
 import { LIST_PROPS } from "../common/listProps";
-import { EventListCell, getItemKey } from "./EventListCell";
+import { EventListCell } from "./EventListCell";
 import type { SelectionStore } from "./selectionStore";
 import type { EventListRef } from "./useListScroll";
 
@@ -46,7 +46,6 @@ export const EventList = memo(function EventList({
       maxItemsInRecyclePool={MAX_POOLED_ITEM_COUNT}
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={Header}
     />

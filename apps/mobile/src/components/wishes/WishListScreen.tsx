@@ -35,7 +35,6 @@ export function WishListScreen(): ReactElement {
         key={wishes[0]?.id}
         {...LIST_PROPS}
         data={wishes}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View className="pt-2.5">
             <WishCard wish={item} />
