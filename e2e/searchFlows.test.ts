@@ -99,6 +99,28 @@ test("fast typing ends with the same results as a pasted query", async () => {
   expect(await listVisibleLabels()).toEqual(expectedLabels);
 });
 
+test("typing into scrolled results keeps the focus", async () => {
+  const { page } = phone;
+  await searchEvents("mar");
+  await scrollList(3000);
+  await page.getByRole("searchbox").click();
+  await page.keyboard.type("sh 12", { delay: 150 });
+  expect(await page.getByRole("searchbox").inputValue()).toBe("marsh 12");
+});
+
+test("no row is mounted twice after scrolled results are replaced", async () => {
+  const { page } = phone;
+  await phone.installApp({ sampleData: "medium" });
+  await searchEvents("ada");
+  await scrollList(3000);
+  await searchEvents("ada c");
+  await searchEvents("novak");
+  const labels = await page
+    .getByRole("button", { name: ROW_LABEL })
+    .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+  expect(labels).toEqual([...new Set(labels)]);
+});
+
 test("a row opens while the empty search field has focus", async () => {
   const { page } = phone;
   await page.getByRole("searchbox").focus();
